@@ -1,0 +1,1 @@
+export { AdaptersProvider, useAdapters } from './AdaptersProvider.js';
