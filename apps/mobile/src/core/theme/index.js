@@ -1,0 +1,2 @@
+export { ThemeProvider, useNavigationTheme } from './ThemeProvider.js';
+export { createStyles, useTheme } from './useTheme.js';
