@@ -1,0 +1,106 @@
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, relative } from 'node:path';
+import { createInterface } from 'node:readline';
+import { resolveRoot } from './paths.js';
+import { assertPortsFree, getTestPorts, LOOPBACK_HOST } from './ports.js';
+import { findExecutable, startProcess } from './processes.js';
+import { addCleanup, ScriptError } from './runScript.js';
+
+/** The `demo-` prefix keeps the Firebase CLI and SDKs away from real services. */
+export const PROJECT_ID = 'demo-podmoga';
+
+const READY_LINE = 'All emulators ready';
+const LOAD_FAILURE_LINE = 'Failed to load function definition';
+const DISCOVERY_TIMEOUT_SECONDS = 120;
+
+/** Writes firebase.dev.json into runDirectory, with this run's addresses and paths. */
+async function writeConfig({ runDirectory, host, ports }) {
+  const config = JSON.parse(await readFile(resolveRoot('firebase.dev.json'), 'utf8'));
+  config.firestore.rules = resolveRoot(config.firestore.rules);
+  config.functions.source = relative(runDirectory, resolveRoot(config.functions.source));
+  for (const name of ['auth', 'firestore', 'functions']) {
+    config.emulators[name] = { host, port: ports[name] };
+  }
+  for (const name of ['hub', 'logging', 'eventarc', 'tasks']) {
+    config.emulators[name] = { host: LOOPBACK_HOST, port: ports[name] };
+  }
+  config.emulators.firestore.websocketPort = ports.firestoreWebsocket;
+  await writeFile(join(runDirectory, 'firebase.json'), JSON.stringify(config));
+}
+
+function waitUntilReady({ child, exited }, onLog) {
+  const startupLines = [];
+  let isReady = false;
+  return new Promise((resolve, reject) => {
+    const rejectWithLog = () =>
+      reject(new ScriptError(`The emulators did not start:\n${startupLines.join('\n')}`));
+
+    function handleLine(line) {
+      if (isReady) return onLog(line);
+      startupLines.push(line);
+      if (line.includes(LOAD_FAILURE_LINE)) rejectWithLog();
+      isReady = line.includes(READY_LINE);
+      if (isReady) resolve();
+    }
+
+    createInterface({ input: child.stdout }).on('line', handleLine);
+    createInterface({ input: child.stderr }).on('line', handleLine);
+    exited.then(rejectWithLog);
+  });
+}
+
+/**
+ * Starts Firebase emulators, and points the Firebase SDKs of this process and its children at
+ * them. Inside `runScript` they stop when the script ends.
+ * @param {object} options
+ * @param {Array<'auth' | 'firestore' | 'functions'>} options.only
+ * @param {import('./ports.js').Ports} [options.ports]
+ * @param {string} [options.host] The address that Auth, Firestore and Functions bind to.
+ * @param {string} [options.dataDirectory] Imported at start and exported at stop.
+ * @param {(line: string) => void} [options.onLog] Receives the output that follows the start.
+ * @returns {Promise<{exited: Promise<number>, stop: () => Promise<void>}>}
+ */
+export async function startEmulators({
+  only,
+  ports = getTestPorts(),
+  host = LOOPBACK_HOST,
+  dataDirectory,
+  onLog = () => {},
+}) {
+  const firebasePath = findExecutable(['firebase'], 'Run: npm install --global firebase-tools');
+  findExecutable(['java'], 'Install Java 17 for Firebase CLI 14, or Java 21 for CLI 15.');
+  await assertPortsFree(ports);
+
+  // The CLI keeps its hub locator in TMPDIR, so concurrent runs each need their own.
+  const runDirectory = await mkdtemp(join(tmpdir(), 'podmoga-'));
+  addCleanup(() => rm(runDirectory, { recursive: true, force: true }));
+  await writeConfig({ runDirectory, host, ports });
+
+  const args = ['emulators:start', '--project', PROJECT_ID, '--only', only.join(',')];
+  // With an inspector, all functions share one process instead of taking one each.
+  if (only.includes('functions')) args.push('--inspect-functions', String(ports.inspector));
+  if (dataDirectory) args.push('--import', dataDirectory, '--export-on-exit');
+
+  process.env.METADATA_SERVER_DETECTION = 'none';
+  const emulators = startProcess(firebasePath, args, {
+    cwd: runDirectory,
+    stdio: ['ignore', 'pipe', 'pipe'],
+    // A second SIGINT, from the terminal, would make the CLI exit and leave Java running.
+    detached: true,
+    env: {
+      TMPDIR: runDirectory,
+      NO_UPDATE_NOTIFIER: '1',
+      FUNCTIONS_DISCOVERY_TIMEOUT: String(DISCOVERY_TIMEOUT_SECONDS),
+      PODMOGA_SMTP_PORT: String(ports.smtp),
+    },
+  });
+  await waitUntilReady(emulators, onLog);
+
+  Object.assign(process.env, {
+    GCLOUD_PROJECT: PROJECT_ID,
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
+  });
+  return { exited: emulators.exited, stop: emulators.stop };
+}
