@@ -1,0 +1,49 @@
+import { distanceBetween, geohashForLocation } from 'geofire-common';
+
+/** @typedef {{lat: number, lng: number}} Point */
+
+const GEOHASH_PRECISION = 9;
+
+/**
+ * Rounds to 3 decimals (about 100 m). Exact coordinates are never stored or sent.
+ * @param {Point} point
+ * @returns {Point}
+ */
+export function roundPoint({ lat, lng }) {
+  return { lat: Math.round(lat * 1000) / 1000, lng: Math.round(lng * 1000) / 1000 };
+}
+
+/**
+ * @param {Point} from
+ * @param {Point} to
+ * @returns {number} Haversine kilometres.
+ */
+export function calculateDistanceKm(from, to) {
+  return distanceBetween([from.lat, from.lng], [to.lat, to.lng]);
+}
+
+/**
+ * The location fields of a listing document.
+ * @param {Point | null} point `null` for a listing without a pin.
+ * @returns {object}
+ */
+export function buildGeoFields(point) {
+  const { lat, lng } = point ? roundPoint(point) : { lat: null, lng: null };
+  const geohash = point ? geohashForLocation([lat, lng], GEOHASH_PRECISION) : null;
+  return {
+    lat,
+    lng,
+    geohash,
+    geohash4: geohash?.slice(0, 4) ?? null,
+    geohash5: geohash?.slice(0, 5) ?? null,
+    geohash6: geohash?.slice(0, 6) ?? null,
+  };
+}
+
+/**
+ * @param {{lat: number | null, lng: number | null}} listing
+ * @returns {Point | null} `null` for a listing without a pin.
+ */
+export function getListingPoint({ lat, lng }) {
+  return lat === null ? null : { lat, lng };
+}

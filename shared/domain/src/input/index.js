@@ -1,0 +1,2 @@
+export * from './normalizeSearchText.js';
+export * from './parseAmount.js';
