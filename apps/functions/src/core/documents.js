@@ -1,0 +1,39 @@
+import { isDeepStrictEqual } from 'node:util';
+
+const DEFAULT_PAGE_SIZE = 200;
+
+/**
+ * @param {FirebaseFirestore.DocumentReference} reference
+ * @param {FirebaseFirestore.Transaction} [transaction]
+ * @returns {Promise<object | null>} The fields with `id`, or `null` for a missing document.
+ */
+export async function readDocument(reference, transaction) {
+  const snapshot = await (transaction ? transaction.get(reference) : reference.get());
+  return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+}
+
+/**
+ * Passes the results of `query` to `handlePage` one page at a time, in bounded memory.
+ * @param {FirebaseFirestore.Query} query
+ * @param {(snapshots: FirebaseFirestore.QueryDocumentSnapshot[]) => Promise<unknown>} handlePage
+ * @param {number} [pageSize]
+ * @returns {Promise<void>}
+ */
+export async function forEachPage(query, handlePage, pageSize = DEFAULT_PAGE_SIZE) {
+  let pageQuery = query;
+  while (pageQuery) {
+    const { docs } = await pageQuery.limit(pageSize).get();
+    if (docs.length > 0) await handlePage(docs);
+    pageQuery = docs.length === pageSize ? query.startAfter(docs.at(-1)) : null;
+  }
+}
+
+/**
+ * @param {object | null} before
+ * @param {object | null} after
+ * @param {string[]} fieldNames
+ * @returns {boolean} Whether any of `fieldNames` differs between the two versions.
+ */
+export function hasChangedFields(before, after, fieldNames) {
+  return fieldNames.some((name) => !isDeepStrictEqual(before?.[name], after?.[name]));
+}
