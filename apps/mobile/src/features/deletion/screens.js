@@ -1,0 +1,2 @@
+/** Stack screens by route name. */
+export const screens = {};

@@ -1,0 +1,2 @@
+/** Russian texts. */
+export const ru = {};
