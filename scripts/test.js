@@ -1,17 +1,43 @@
-// Usage: node scripts/test.js <unit | rules | functions> [Jest arguments]
+// Usage: node scripts/test.js <unit | rules | functions | e2e | all> [Jest or Playwright arguments]
+import { startBrowserStack } from './lib/browserStack.js';
 import { startEmulators } from './lib/emulators.js';
 import { startTool } from './lib/processes.js';
 import { runScript } from './lib/runScript.js';
 
+function runJest(projects, args) {
+  return startTool('jest', [...args, '--selectProjects', ...projects]).exited;
+}
+
+async function runJestWithEmulators(project, only, args) {
+  const emulators = await startEmulators({ only });
+  const exitCode = await runJest([project], args);
+  await emulators.stop();
+  return exitCode;
+}
+
+async function runEndToEnd(args) {
+  await startBrowserStack();
+  return startTool('playwright', ['test', '--config', 'test/e2e', ...args]).exited;
+}
+
 const SUITES = {
-  unit: { projects: ['node', 'ios', 'android'], emulators: [] },
-  rules: { projects: ['rules'], emulators: ['firestore'] },
-  functions: { projects: ['functions'], emulators: ['auth', 'firestore'] },
+  unit: (args) => runJest(['node', 'ios', 'android'], args),
+  rules: (args) => runJestWithEmulators('rules', ['firestore'], args),
+  functions: (args) => runJestWithEmulators('functions', ['auth', 'firestore'], args),
+  e2e: runEndToEnd,
 };
 
-await runScript(async () => {
-  const [suiteName, ...jestArgs] = process.argv.slice(2);
-  const { projects, emulators } = SUITES[suiteName];
-  if (emulators.length > 0) await startEmulators({ only: emulators });
-  return startTool('jest', [...jestArgs, '--selectProjects', ...projects]).exited;
-});
+async function runAllSuites(args) {
+  // A filter may match files in some suites only. Jest and Playwright both take this flag.
+  const suiteArgs = args.length > 0 ? [...args, '--pass-with-no-tests'] : [];
+  const failedSuiteNames = [];
+  for (const [name, runSuite] of Object.entries(SUITES)) {
+    if ((await runSuite(suiteArgs)) !== 0) failedSuiteNames.push(name);
+  }
+  if (failedSuiteNames.length === 0) return 0;
+  console.error(`Failed suites: ${failedSuiteNames.join(', ')}`);
+  return 1;
+}
+
+const [suiteName, ...args] = process.argv.slice(2);
+await runScript(() => (suiteName === 'all' ? runAllSuites(args) : SUITES[suiteName](args)));

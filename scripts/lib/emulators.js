@@ -92,7 +92,6 @@ export async function startEmulators({
       TMPDIR: runDirectory,
       NO_UPDATE_NOTIFIER: '1',
       FUNCTIONS_DISCOVERY_TIMEOUT: String(DISCOVERY_TIMEOUT_SECONDS),
-      PODMOGA_SMTP_PORT: String(ports.smtp),
     },
   });
   await waitUntilReady(emulators, onLog);

@@ -13,7 +13,6 @@ const PORT_NAMES = [
   'functions',
   'preview',
   'phone',
-  'smtp',
   'firestoreWebsocket',
   'hub',
   'logging',

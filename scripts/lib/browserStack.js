@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { createWriteStream, mkdirSync } from 'node:fs';
+import express from 'express';
+import { startEmulators } from './emulators.js';
+import { exportExpoApp } from './expo.js';
+import { resolveRoot } from './paths.js';
+import { getTestPorts, LOOPBACK_HOST } from './ports.js';
+import { findExecutable } from './processes.js';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const PREVIEW_DIRECTORY = resolveRoot('dev/preview/dist');
+
+/**
+ * Exports and serves the preview, and starts all emulators, for Playwright to run against.
+ * @returns {Promise<void>}
+ */
+export async function startBrowserStack() {
+  process.env.CHROMIUM_PATH ??= findExecutable(CHROMIUM_NAMES, 'Install it, or set CHROMIUM_PATH.');
+  mkdirSync(resolveRoot('test-results'), { recursive: true });
+  const emulatorLog = createWriteStream(resolveRoot('test-results/emulators.log'));
+
+  await Promise.all([
+    startEmulators({
+      only: ['auth', 'firestore', 'functions'],
+      onLog: (line) => emulatorLog.write(`${line}\n`),
+    }),
+    exportExpoApp({
+      workspace: 'dev/preview',
+      outputDirectory: PREVIEW_DIRECTORY,
+      args: ['--platform', 'web', '--no-minify'],
+    }),
+  ]);
+
+  const server = express().use(express.static(PREVIEW_DIRECTORY));
+  await once(server.listen(getTestPorts().preview, LOOPBACK_HOST), 'listening');
+}
