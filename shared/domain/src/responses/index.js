@@ -1,1 +1,2 @@
-export {};
+export * from './responseSchemas.js';
+export * from './responseStatus.js';

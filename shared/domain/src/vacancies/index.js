@@ -1,1 +1,3 @@
-export {};
+export * from './detectDiscriminatoryRequirements.js';
+export * from './vacancySchemas.js';
+export * from './vacancyStatus.js';
