@@ -69,6 +69,8 @@ export default defineConfig([
   {
     files: ['**/*.cjs', '{apps/functions,benchmarks,dev,scripts,test}/**'],
     languageOptions: { globals: globals.node },
+    // Metro inlines environment variables only in code that it bundles.
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: [...TEST_FILES, ...TEST_SUPPORT_FILES],

@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+/**
+ * Connects the Admin SDK to the emulators that `startEmulators` put in the environment.
+ * @param {string} [projectId]
+ * @returns {{
+ *   firebaseApp: import('firebase-admin/app').App,
+ *   db: FirebaseFirestore.Firestore,
+ *   auth: import('firebase-admin/auth').Auth
+ * }}
+ */
+export function createAdminClient(projectId = process.env.GCLOUD_PROJECT) {
+  if (!process.env.FIRESTORE_EMULATOR_HOST) {
+    throw new Error('FIRESTORE_EMULATOR_HOST is not set. Use an npm script, which sets it.');
+  }
+  const firebaseApp = initializeApp({ projectId }, randomUUID());
+  return { firebaseApp, db: getFirestore(firebaseApp), auth: getAuth(firebaseApp) };
+}

@@ -1,0 +1,152 @@
+import { randomBytes } from 'node:crypto';
+import {
+  COLLECTION,
+  getConversationId,
+  getResponseId,
+  getReviewId,
+  MINUTE_MS,
+  ROLE,
+} from '@podmoga/domain';
+import {
+  buildConversation,
+  buildMessage,
+  buildPublicUser,
+  buildResponse,
+  buildReview,
+  buildUser,
+  buildVacancy,
+  buildWorkerProfile,
+  DEFAULT_CITY_ID,
+} from './builders.js';
+
+/** @returns {string} A random id of 20 hexadecimal digits. */
+export function createId() {
+  return randomBytes(10).toString('hex');
+}
+
+/**
+ * Creates the functions that store built documents through the Admin SDK. Each resolves with the
+ * stored fields and `id`. `docs/testing.md` lists their parameters.
+ * @param {object} context
+ * @param {FirebaseFirestore.Firestore} context.db
+ * @param {import('firebase-admin/auth').Auth} context.auth
+ * @param {{now: () => number}} [context.clock]
+ * @param {string} [context.cityId] The default city of new users.
+ * @returns {Record<string, (...args: object[]) => Promise<object>>}
+ */
+export function createFactories({ db, auth, clock = Date, cityId = DEFAULT_CITY_ID }) {
+  const getNow = () => new Date(clock.now());
+
+  async function storeDocument(collectionPath, id, fields) {
+    await db.collection(collectionPath).doc(id).set(fields);
+    return { ...fields, id };
+  }
+
+  async function createUser({ id = createId(), publicUser, ...fields } = {}) {
+    const now = getNow();
+    const user = buildUser({ userId: id, email: `${id}@example.com`, cityId, now, ...fields });
+    const claims = user.roles.includes(ROLE.MODERATOR) ? { moderator: true } : {};
+    await auth.createUser({
+      uid: id,
+      email: user.email ?? undefined,
+      phoneNumber: user.phone ?? undefined,
+    });
+    if (claims.moderator) await auth.setCustomUserClaims(id, claims);
+    await storeDocument(COLLECTION.PUBLIC_USERS, id, buildPublicUser({ user, now, ...publicUser }));
+    return { ...(await storeDocument(COLLECTION.USERS, id, user)), uid: id, claims };
+  }
+
+  function createEmployer(fields) {
+    return createUser({ roles: [ROLE.EMPLOYER], ...fields });
+  }
+
+  function createModerator(fields) {
+    return createUser({ roles: [ROLE.EMPLOYER, ROLE.MODERATOR], ...fields });
+  }
+
+  async function createWorker({ id = createId(), profile: profileFields, ...fields } = {}) {
+    const profile = buildWorkerProfile({
+      userId: id,
+      cityId: fields.cityId ?? cityId,
+      now: getNow(),
+      ...(fields.displayName && { displayName: fields.displayName }),
+      ...profileFields,
+    });
+    const { displayName, photoUrl, verified, lastActiveDate } = profile;
+    const user = await createUser({
+      id,
+      roles: [ROLE.WORKER],
+      displayName,
+      publicUser: { photoUrl, verified, lastActiveDate },
+      ...fields,
+    });
+    return { ...user, profile: await storeDocument(COLLECTION.WORKER_PROFILES, id, profile) };
+  }
+
+  function createVacancy(employer, { id = createId(), ...fields } = {}) {
+    const vacancy = buildVacancy({
+      employerId: employer.id,
+      employerName: employer.displayName,
+      cityId: employer.cityId,
+      now: getNow(),
+      ...fields,
+    });
+    return storeDocument(COLLECTION.VACANCIES, id, vacancy);
+  }
+
+  function createResponse(vacancy, worker, fields) {
+    const response = buildResponse({ vacancy, workerId: worker.id, now: getNow(), ...fields });
+    return storeDocument(COLLECTION.RESPONSES, getResponseId(response), response);
+  }
+
+  function createMessage(conversation, fields) {
+    const defaults = { senderId: conversation.employerId, clientId: createId(), now: getNow() };
+    const message = buildMessage({ ...defaults, ...fields });
+    const messagesPath = `${COLLECTION.CONVERSATIONS}/${conversation.id}/${COLLECTION.MESSAGES}`;
+    return storeDocument(messagesPath, message.clientId, message);
+  }
+
+  async function createConversation(employer, worker, { messages = [{}], ...fields } = {}) {
+    const now = fields.now ?? getNow();
+    const builtMessages = messages.map((message, index) =>
+      buildMessage({
+        senderId: employer.id,
+        clientId: createId(),
+        now: new Date(now.getTime() - (messages.length - index) * MINUTE_MS),
+        ...message,
+      }),
+    );
+    const ids = { employerId: employer.id, workerId: worker.id };
+    const conversation = await storeDocument(
+      COLLECTION.CONVERSATIONS,
+      getConversationId(ids),
+      buildConversation({
+        ...ids,
+        cityId: employer.cityId,
+        messages: builtMessages,
+        now,
+        ...fields,
+      }),
+    );
+    const storedMessages = builtMessages.map((message) => createMessage(conversation, message));
+    return { ...conversation, messages: await Promise.all(storedMessages) };
+  }
+
+  function createReview(author, worker, fields) {
+    const ids = { authorId: author.id, workerId: worker.id };
+    const review = buildReview({ ...ids, now: getNow(), ...fields });
+    return storeDocument(COLLECTION.REVIEWS, getReviewId(ids), review);
+  }
+
+  return {
+    createUser,
+    createEmployer,
+    createWorker,
+    createModerator,
+    createVacancy,
+    createResponse,
+    createConversation,
+    createMessage,
+    createReview,
+  };
+}
