@@ -105,6 +105,7 @@ export function createNativeConfig({
     },
     ios: {
       bundleIdentifier: applicationId,
+      buildNumber: '1',
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         CFBundleAllowMixedLocalizations: true,
@@ -113,6 +114,7 @@ export function createNativeConfig({
     },
     android: {
       package: applicationId,
+      versionCode: 1,
       googleServicesFile,
       // The device's storage holds chats, drafts and a typed home address.
       allowBackup: false,

@@ -1,0 +1,84 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { pushGateway } from './pushGateway.js';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const PAYLOAD = { title: 'Елена', body: 'Добрый день!', data: { target: '{"screen":"Chat"}' } };
+const NOTIFICATION = { request: { content: { ...PAYLOAD, sound: 'default' } } };
+
+beforeEach(() => jest.resetAllMocks());
+
+test('creates the channel before the permission prompt, on Android only', async () => {
+  const calls = [];
+  Notifications.setNotificationChannelAsync.mockImplementation((_id, { name }) => calls.push(name));
+  Notifications.requestPermissionsAsync.mockImplementation(() => calls.push('prompt'));
+
+  await pushGateway.requestPermission({ channelName: 'Уведомления' });
+
+  expect(calls).toEqual(Platform.OS === 'android' ? ['Уведомления', 'prompt'] : ['prompt']);
+});
+
+test('registers with the native token and platform', async () => {
+  Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'token-1' });
+
+  expect(await pushGateway.register()).toEqual({ token: 'token-1', platform: Platform.OS });
+});
+
+test('delivers the payload of a foreground notification', () => {
+  const listener = jest.fn();
+  pushGateway.onMessage(listener);
+
+  Notifications.addNotificationReceivedListener.mock.lastCall[0](NOTIFICATION);
+
+  expect(listener).toHaveBeenCalledWith(PAYLOAD);
+});
+
+test('delivers the payload of a tap while the app runs', () => {
+  const listener = jest.fn();
+  pushGateway.onOpen(listener);
+
+  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({
+    notification: NOTIFICATION,
+  });
+
+  expect(listener.mock.calls).toEqual([[PAYLOAD]]);
+});
+
+test('delivers the tap that launched the app to the first subscription only', () => {
+  Notifications.getLastNotificationResponse.mockReturnValue({ notification: NOTIFICATION });
+  Notifications.clearLastNotificationResponse.mockImplementation(() =>
+    Notifications.getLastNotificationResponse.mockReturnValue(null),
+  );
+  const listener = jest.fn();
+
+  pushGateway.onOpen(listener);
+  pushGateway.onOpen(listener);
+
+  expect(listener.mock.calls).toEqual([[PAYLOAD]]);
+});
+
+test.each([
+  ['shows', PAYLOAD.data.target, true],
+  ['hides', 'another target', false],
+])('%s a foreground notification as the filter decides', async (_name, target, isShown) => {
+  pushGateway.setForegroundFilter((payload) => payload.data.target === target);
+
+  const { handleNotification } = Notifications.setNotificationHandler.mock.lastCall[0];
+
+  expect(await handleNotification(NOTIFICATION)).toMatchObject({
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
+  });
+});
