@@ -76,6 +76,8 @@ export default defineConfig([
     files: [...TEST_FILES, ...TEST_SUPPORT_FILES],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  { files: ['test/e2e/support/**'], rules: { 'no-empty-pattern': 'off' } },
   restrictImports(['apps/**'], []),
   restrictImports(['shared/**'], [REACT, OUTSIDE_DOMAIN]),
   restrictImports(['apps/*/src/core/**'], [FEATURE]),

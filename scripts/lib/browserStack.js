@@ -1,5 +1,7 @@
 import { once } from 'node:events';
 import { createWriteStream, mkdirSync } from 'node:fs';
+import { createAdminClient } from '@podmoga/dev-seed/adminClient.js';
+import { storeCities } from '@podmoga/functions/core/storeCities.js';
 import express from 'express';
 import { startEmulators } from './emulators.js';
 import { exportExpoApp } from './expo.js';
@@ -12,18 +14,24 @@ const PREVIEW_DIRECTORY = resolveRoot('dev/preview/dist');
 
 /**
  * Exports and serves the preview, and starts all emulators, for Playwright to run against.
+ * @param {(context: {db: object, auth: object}) => Promise<void>} [seedData]
  * @returns {Promise<void>}
  */
-export async function startBrowserStack() {
+export async function startBrowserStack(seedData = ({ db }) => storeCities(db)) {
   process.env.CHROMIUM_PATH ??= findExecutable(CHROMIUM_NAMES, 'Install it, or set CHROMIUM_PATH.');
   mkdirSync(resolveRoot('test-results'), { recursive: true });
   const emulatorLog = createWriteStream(resolveRoot('test-results/emulators.log'));
 
-  await Promise.all([
-    startEmulators({
+  async function startBackend() {
+    await startEmulators({
       only: ['auth', 'firestore', 'functions'],
       onLog: (line) => emulatorLog.write(`${line}\n`),
-    }),
+    });
+    await seedData(createAdminClient());
+  }
+
+  await Promise.all([
+    startBackend(),
     exportExpoApp({
       workspace: 'dev/preview',
       outputDirectory: PREVIEW_DIRECTORY,
@@ -31,6 +39,8 @@ export async function startBrowserStack() {
     }),
   ]);
 
+  const port = getTestPorts().preview;
   const server = express().use(express.static(PREVIEW_DIRECTORY));
-  await once(server.listen(getTestPorts().preview, LOOPBACK_HOST), 'listening');
+  await once(server.listen(port, LOOPBACK_HOST), 'listening');
+  process.env.PREVIEW_URL = `http://${LOOPBACK_HOST}:${port}`;
 }

@@ -1,17 +1,14 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
-import { createInterface } from 'node:readline';
 import { resolveRoot } from './paths.js';
 import { assertPortsFree, getTestPorts, LOOPBACK_HOST } from './ports.js';
-import { findExecutable, startProcess } from './processes.js';
-import { addCleanup, ScriptError } from './runScript.js';
+import { findExecutable, startProcess, waitUntilReady } from './processes.js';
+import { addCleanup } from './runScript.js';
 
 /** The `demo-` prefix keeps the Firebase CLI and SDKs away from real services. */
 export const PROJECT_ID = 'demo-podmoga';
 
-const READY_LINE = 'All emulators ready';
-const LOAD_FAILURE_LINE = 'Failed to load function definition';
 const DISCOVERY_TIMEOUT_SECONDS = 120;
 
 /** Writes firebase.dev.json into runDirectory, with this run's addresses and paths. */
@@ -27,27 +24,6 @@ async function writeConfig({ runDirectory, host, ports }) {
   }
   config.emulators.firestore.websocketPort = ports.firestoreWebsocket;
   await writeFile(join(runDirectory, 'firebase.json'), JSON.stringify(config));
-}
-
-function waitUntilReady({ child, exited }, onLog) {
-  const startupLines = [];
-  let isReady = false;
-  return new Promise((resolve, reject) => {
-    const rejectWithLog = () =>
-      reject(new ScriptError(`The emulators did not start:\n${startupLines.join('\n')}`));
-
-    function handleLine(line) {
-      if (isReady) return onLog(line);
-      startupLines.push(line);
-      if (line.includes(LOAD_FAILURE_LINE)) rejectWithLog();
-      isReady = line.includes(READY_LINE);
-      if (isReady) resolve();
-    }
-
-    createInterface({ input: child.stdout }).on('line', handleLine);
-    createInterface({ input: child.stderr }).on('line', handleLine);
-    exited.then(rejectWithLog);
-  });
 }
 
 /**
@@ -94,12 +70,18 @@ export async function startEmulators({
       FUNCTIONS_DISCOVERY_TIMEOUT: String(DISCOVERY_TIMEOUT_SECONDS),
     },
   });
-  await waitUntilReady(emulators, onLog);
+  await waitUntilReady(emulators, {
+    name: 'The emulators',
+    readyText: 'All emulators ready',
+    failureText: 'Failed to load function definition',
+    onLog,
+  });
 
   Object.assign(process.env, {
     GCLOUD_PROJECT: PROJECT_ID,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
+    FUNCTIONS_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.functions}`,
   });
   return { exited: emulators.exited, stop: emulators.stop };
 }

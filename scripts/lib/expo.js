@@ -1,10 +1,15 @@
 import { text } from 'node:stream/consumers';
 import { resolveRoot } from './paths.js';
-import { startTool } from './processes.js';
+import { startTool, waitUntilReady } from './processes.js';
 import { ScriptError } from './runScript.js';
 
-/** Keeps the Expo CLI from calling Expo's servers. */
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+function startExpo(workspace, args, env) {
+  return startTool('expo', [...args, '--max-workers', '2'], {
+    cwd: resolveRoot(workspace),
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+}
 
 /**
  * Runs `expo export`, and prints its output only when it fails.
@@ -16,15 +21,24 @@ export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
  * @returns {Promise<void>}
  */
 export async function exportExpoApp({ workspace, outputDirectory, args, env }) {
-  const { child, exited } = startTool(
-    'expo',
-    ['export', '--output-dir', outputDirectory, '--max-workers', '2', ...args],
-    {
-      cwd: resolveRoot(workspace),
-      env: { ...EXPO_ENV, ...env },
-      stdio: ['ignore', 'pipe', 'pipe'],
-    },
-  );
+  const exportArgs = ['export', '--output-dir', outputDirectory, ...args];
+  const { child, exited } = startExpo(workspace, exportArgs, env);
   const [exitCode, ...output] = await Promise.all([exited, text(child.stdout), text(child.stderr)]);
   if (exitCode !== 0) throw new ScriptError(`Export of ${workspace} failed:\n${output.join('\n')}`);
+}
+
+/**
+ * Starts an entry point's development server, and forwards its output once it listens.
+ * @param {object} options
+ * @param {string} options.workspace The entry point's directory, relative to the root.
+ * @param {number} options.port
+ * @param {Record<string, string>} options.env
+ * @param {string} [options.lanAddress] Serves the local network instead of loopback.
+ * @returns {Promise<{exited: Promise<number>}>}
+ */
+export async function startExpoServer({ workspace, port, env, lanAddress }) {
+  const args = ['start', '--port', String(port), '--host', lanAddress ? 'lan' : 'localhost'];
+  const server = startExpo(workspace, args, { ...env, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress });
+  await waitUntilReady(server, { name: workspace, readyText: 'Waiting on', onLog: console.log });
+  return server;
 }

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import which from 'which';
 import { resolveRoot } from './paths.js';
 import { addCleanup, ScriptError } from './runScript.js';
@@ -54,4 +55,37 @@ export function startProcess(command, args, { env, ...options } = {}) {
  */
 export function startTool(name, args, options) {
   return startProcess(resolveRoot('node_modules/.bin', name), args, options);
+}
+
+/**
+ * Waits for a server with piped output to print its ready line. Its startup output is shown only
+ * when it fails.
+ * @param {ReturnType<typeof startProcess>} server
+ * @param {object} options
+ * @param {string} options.name
+ * @param {string} options.readyText
+ * @param {string} [options.failureText] Marks a failure that the server itself survives.
+ * @param {(line: string) => void} options.onLog Receives the output that follows the ready line.
+ * @returns {Promise<void>}
+ */
+export function waitUntilReady({ child, exited }, { name, readyText, failureText, onLog }) {
+  const startupLines = [];
+  let isReady = false;
+  return new Promise((resolve, reject) => {
+    const rejectWithLog = () =>
+      reject(new ScriptError(`${name} did not start:\n${startupLines.join('\n')}`));
+
+    function handleLine(line) {
+      if (isReady) return onLog(line);
+      startupLines.push(line);
+      if (!line.includes(readyText)) return;
+      isReady = true;
+      const hasFailed = failureText && startupLines.some((text) => text.includes(failureText));
+      return hasFailed ? rejectWithLog() : resolve();
+    }
+
+    createInterface({ input: child.stdout }).on('line', handleLine);
+    createInterface({ input: child.stderr }).on('line', handleLine);
+    exited.then(rejectWithLog);
+  });
 }

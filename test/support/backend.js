@@ -4,6 +4,7 @@ import {
   createFakeSmsSender,
   findSignInCode,
 } from '@podmoga/dev-fakes/server/index.js';
+import { DEV_SETTINGS } from '@podmoga/dev-functions/settings.js';
 import { createAdminClient } from '@podmoga/dev-seed/adminClient.js';
 import { createFactories, createId } from '@podmoga/dev-seed/factories.js';
 import { storeCities } from '@podmoga/functions/core/storeCities.js';
@@ -16,8 +17,6 @@ import { createTestClock } from './clock.js';
 import { createFirebaseClient } from './firebaseClient.js';
 import { createFunctionRunner } from './functionRunner.js';
 import { startFunctionsServer } from './functionsServer.js';
-
-const SETTINGS = { region: 'europe-west1', codeSecret: 'test-code-secret' };
 
 async function clearEmulators(projectId) {
   const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
@@ -47,7 +46,12 @@ export function setUpBackend({ settings, ...overrides } = {}) {
     smsSender: createFakeSmsSender(),
     pushGateway: createFakePushGateway(),
   };
-  const dependencies = { ...fakes, clock, settings: { ...SETTINGS, ...settings }, ...overrides };
+  const dependencies = {
+    ...fakes,
+    clock,
+    settings: { ...DEV_SETTINGS, ...settings },
+    ...overrides,
+  };
   const functions = createFunctions({ ...dependencies, firebaseApp });
   const runner = createFunctionRunner(functions, db);
   const clients = [];

@@ -1,0 +1,2 @@
+// CommonJS, because the emulator finds functions by export name and these are built at run time.
+module.exports = require('./createDevFunctions.js').createDevFunctions();

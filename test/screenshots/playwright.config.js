@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import { BASE_CONFIG } from '@podmoga/test/e2e/support/baseConfig.js';
+
+export default defineConfig(BASE_CONFIG, {
+  outputDir: '../../test-results/screenshots',
+  use: { deviceScaleFactor: 2 },
+  projects: [
+    { name: 'ru-light' },
+    { name: 'dark', use: { colorScheme: 'dark' } },
+    { name: 'narrow', use: { viewport: { width: 320, height: 640 } } },
+    { name: 'en', use: { language: 'en', locale: 'en-GB' } },
+  ],
+});
