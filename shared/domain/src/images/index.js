@@ -1,1 +1,2 @@
-export {};
+export * from './imageLimits.js';
+export * from './imageSchemas.js';

@@ -1,1 +1,4 @@
-export {};
+export * from './profileCompleteness.js';
+export * from './profileSchema.js';
+export * from './skills.js';
+export * from './workerProfile.js';
