@@ -1,1 +1,1 @@
-export {};
+export { updatePayGuides } from './updatePayGuides.js';
