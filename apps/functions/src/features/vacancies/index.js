@@ -1,1 +1,3 @@
-export {};
+export { deleteVacancy } from './deleteVacancy.js';
+export { expireVacancies } from './expireVacancies.js';
+export { setVacancyStatus } from './setVacancyStatus.js';
