@@ -1,0 +1,2 @@
+export { getCurrencySymbol } from './numberFormatters.js';
+export { useFormat } from './useFormat.js';
