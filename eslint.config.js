@@ -76,6 +76,11 @@ export default defineConfig([
     files: [...TEST_FILES, ...TEST_SUPPORT_FILES],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  // An adapter's methods are documented once, in the typedef that it implements.
+  {
+    files: [`${MOBILE}/adapters/*.js`, 'dev/fakes/device/*.js'],
+    rules: { 'jsdoc/require-jsdoc': 'off' },
+  },
   // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
   { files: ['test/e2e/support/**'], rules: { 'no-empty-pattern': 'off' } },
   restrictImports(['apps/**'], []),

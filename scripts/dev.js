@@ -14,7 +14,7 @@ import { addCleanup, runScript, ScriptError } from './lib/runScript.js';
 
 const JOB_INTERVAL_MS = 5 * 60_000;
 const DATA_DIRECTORY = resolveRoot('.data/emulators');
-const ROUTINE_LOG_LINE = /Beginning execution|Finished "|Callable request verification passed/;
+const ROUTINE_LOG_LINE = /Callable request verification passed/;
 
 function parseOptions() {
   try {
