@@ -295,7 +295,7 @@ service cloud.firestore {
           'employerId': request.auth.uid, 'employerName': '', 'status': 'draft',
           'closeReason': null, 'publishedAt': null, 'firstPublishedAt': null, 'expiresAt': null,
           'verified': false, 'hidden': false, 'hiddenReasons': [],
-          'responseCount': 0, 'newResponseCount': 0
+          'expiryNotified': false, 'responseCount': 0, 'newResponseCount': 0
         };
       }
 

@@ -104,6 +104,7 @@ export function buildNewVacancy({ employerId, cityId, updatedAt }) {
     closeReason: null,
     publishedAt: null,
     expiresAt: null,
+    expiryNotified: false,
     responseCount: 0,
     newResponseCount: 0,
   };
