@@ -1,1 +1,2 @@
-export {};
+export * from './conversations.js';
+export * from './invitations.js';
