@@ -1,0 +1,43 @@
+import {
+  COLLECTION,
+  MESSAGE_KIND,
+  NOTIFICATION_KIND,
+  getMessagePreview,
+  getOtherParticipantId,
+} from '@podmoga/domain';
+import { isContactAllowed } from '@podmoga/functions/core/contactPermission.js';
+import { defineTrigger } from '@podmoga/functions/core/definitions.js';
+import { hasChangedFields, readDocument } from '@podmoga/functions/core/documents.js';
+import { notifyUser } from '../notifications/notifyUser.js';
+import { buildThreadTarget, getMessageCollection } from './conversationDocuments.js';
+import { refreshConversationSummary } from './refreshConversationSummary.js';
+
+/** `readAt` is absent because `markConversationRead` refreshes once for all of its messages. */
+const SUMMARY_SOURCE_FIELDS = ['sentAt', 'text', 'hidden'];
+
+async function notifyRecipient(context, conversation, messageId) {
+  const reference = getMessageCollection(context.db, conversation.id).doc(messageId);
+  const message = await readDocument(reference);
+  if (message?.kind !== MESSAGE_KIND.TEXT || message.hidden || message.readAt) return;
+
+  const recipientId = getOtherParticipantId(conversation, message.senderId);
+  if (!(await isContactAllowed(context, message.senderId, recipientId))) return;
+  await notifyUser(context, {
+    id: `message_${conversation.id}_${messageId}`,
+    userId: recipientId,
+    kind: NOTIFICATION_KIND.MESSAGE,
+    actorId: message.senderId,
+    params: { text: getMessagePreview(message.text) },
+    target: buildThreadTarget(conversation, recipientId),
+  });
+}
+
+/** Brings a new or changed message to the inbox, and notifies the recipient of a new one. */
+export const publishMessageChange = defineTrigger({
+  document: `${COLLECTION.CONVERSATIONS}/{conversationId}/${COLLECTION.MESSAGES}/{messageId}`,
+  async handler(context, { params, before, after }) {
+    if (!hasChangedFields(before, after, SUMMARY_SOURCE_FIELDS)) return;
+    const conversation = await refreshConversationSummary(context, params.conversationId);
+    if (conversation && !before) await notifyRecipient(context, conversation, params.messageId);
+  },
+});
