@@ -1,0 +1,1 @@
+export { getErrorMessage, getValidationMessage, isRetryableError } from './messages.js';

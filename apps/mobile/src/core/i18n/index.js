@@ -1,0 +1,1 @@
+export { createI18n, selectLanguage } from './createI18n.js';

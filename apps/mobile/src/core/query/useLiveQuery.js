@@ -1,0 +1,47 @@
+import { hashKey, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { withTimeout } from '../firebase/index.js';
+
+/** @typedef {(onData: (data: any) => void, onError: (error: Error) => void) => () => void} Subscribe */
+
+async function readFirstValue(subscribe, signal) {
+  let unsubscribe;
+  const firstValue = new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The live query was cancelled')));
+    unsubscribe = subscribe(resolve, reject);
+  });
+  try {
+    return await withTimeout(firstValue);
+  } finally {
+    unsubscribe?.();
+  }
+}
+
+/**
+ * `useQuery` whose data follows a listener while the component is mounted. The query function
+ * awaits the listener's first value, which gives the usual pending, paused and error states;
+ * Firestore shares identical listeners, so it costs no extra read.
+ * @param {{queryKey: unknown[], subscribe: Subscribe, enabled?: boolean} & object} options Also
+ *   any `useQuery` option. The listener restarts when `queryKey` or `enabled` changes.
+ * @returns {import('@tanstack/react-query').UseQueryResult}
+ */
+export function useLiveQuery({ queryKey, subscribe, enabled = true, ...options }) {
+  const queryClient = useQueryClient();
+  const queryHash = hashKey(queryKey);
+
+  const startListener = useEffectEvent(() =>
+    subscribe(
+      (data) => queryClient.setQueryData(queryKey, data),
+      () => queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false }),
+    ),
+  );
+  useEffect(() => (enabled ? startListener() : undefined), [enabled, queryHash]);
+
+  return useQuery({
+    ...options,
+    queryKey,
+    enabled,
+    queryFn: ({ signal }) => readFirstValue(subscribe, signal),
+    staleTime: Infinity,
+  });
+}
