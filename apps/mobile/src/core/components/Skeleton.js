@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTheme } from '../theme/index.js';
+import { Card } from './Card.js';
+import { Column, Row } from './Layout.js';
+
+/**
+ * A grey block in place of content that is loading.
+ * @param {{width?: number | string, height?: number, radius?: number, style?: object}} props
+ * @returns {import('react').ReactNode}
+ */
+export function Skeleton({ width = '100%', height = 14, radius = 7, style }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }, style]}
+    />
+  );
+}
+
+function SkeletonSummary({ imageSize, imageRadius }) {
+  return (
+    <Row gap="md">
+      <Skeleton width={imageSize} height={imageSize} radius={imageRadius} />
+      <Column flex>
+        <Skeleton width="55%" height={16} />
+        <Skeleton width="85%" />
+      </Column>
+    </Row>
+  );
+}
+
+function SkeletonItem({ variant }) {
+  if (variant === 'row') {
+    return <SkeletonSummary imageSize={52} imageRadius={26} />;
+  }
+  return (
+    <Card>
+      <SkeletonSummary imageSize={72} imageRadius={14} />
+      <Row>
+        <Skeleton width="30%" height={26} />
+        <Skeleton width="25%" height={26} />
+        <Skeleton width="20%" height={26} />
+      </Row>
+    </Card>
+  );
+}
+
+/**
+ * Placeholder cards or rows, announced as loading.
+ * @param {{count?: number, variant?: 'card' | 'row', style?: object}} props
+ * @returns {import('react').ReactNode}
+ */
+export function SkeletonList({ count = 4, variant = 'card', style }) {
+  const { t } = useTranslation('ui');
+  return (
+    <Column
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      gap={variant === 'row' ? 'xl' : 'md'}
+      style={style}
+    >
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} style={{ opacity: 1 - (index / count) * 0.8 }}>
+          <SkeletonItem variant={variant} />
+        </View>
+      ))}
+    </Column>
+  );
+}

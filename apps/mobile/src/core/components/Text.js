@@ -1,0 +1,37 @@
+import { Text as NativeText } from 'react-native';
+
+import { useTheme } from '../theme/index.js';
+import { getToneColor } from './toneColor.js';
+
+const MAX_FONT_SCALE = 2;
+
+/**
+ * Text in one of the theme's type styles. Other props go to React Native's Text.
+ * @param {import('react-native').TextProps & {variant?: string, tone?: string, color?: string,
+ *   align?: 'left' | 'center' | 'right', bold?: boolean}} props
+ * @returns {import('react').ReactNode}
+ */
+export function Text({ variant = 'body', tone = 'default', color, align, bold, style, ...props }) {
+  const theme = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        theme.typography[variant],
+        { color: color ?? getToneColor(theme, tone), textAlign: align, flexShrink: 1 },
+        bold && { fontWeight: '700' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/**
+ * A link inside running text.
+ * @param {{onPress: () => void, variant?: string, children?: import('react').ReactNode}} props
+ * @returns {import('react').ReactNode}
+ */
+export function TextLink({ variant = 'label', ...props }) {
+  return <Text role="link" variant={variant} tone="primary" {...props} />;
+}

@@ -1,0 +1,15 @@
+import { useMemo, useState } from 'react';
+
+/**
+ * Holds whether a sheet is open. Pass `open` to its button and spread `sheetProps` on the sheet.
+ * @returns {{open: () => void, close: () => void,
+ *   sheetProps: {visible: boolean, onClose: () => void}}}
+ */
+export function useDisclosure() {
+  const [visible, setVisible] = useState(false);
+  return useMemo(() => {
+    const open = () => setVisible(true);
+    const close = () => setVisible(false);
+    return { open, close, sheetProps: { visible, onClose: close } };
+  }, [visible]);
+}

@@ -1,0 +1,17 @@
+export { ChipSelect } from './ChipSelect.js';
+export { Field } from './Field.js';
+export { Form } from './Form.js';
+export {
+  FormCheckbox,
+  FormChips,
+  FormField,
+  FormSelect,
+  FormSwitch,
+  FormTagInput,
+  FormTextField,
+} from './FormControls.js';
+export { SelectField } from './SelectField.js';
+export { TagInput } from './TagInput.js';
+export { Input, SearchField, TextField } from './TextField.js';
+export { useFormDraft } from './useFormDraft.js';
+export { useFormField } from './useFormField.js';

@@ -1,0 +1,55 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { useUserStorage } from '../storage/index.js';
+
+/**
+ * Stores the values of `form` on every edit and restores them when the form mounts again. A null
+ * `key` turns this off. Values must survive JSON, and must hold no document numbers.
+ * @param {string | null} key Unique among the user's forms, such as `vacancy/${id}`.
+ * @param {import('react-hook-form').UseFormReturn} form
+ * @returns {{isDraftRestored: boolean, clearDraft: () => Promise<void>}}
+ */
+export function useFormDraft(key, form) {
+  const storage = useUserStorage();
+  const [isDraftRestored, setIsDraftRestored] = useState(false);
+  const storageKey = key && `formDraft/${key}`;
+  const { getValues, reset, watch } = form;
+
+  useEffect(() => {
+    if (!storageKey) {
+      return undefined;
+    }
+    let canRestore = true;
+
+    async function restoreDraft() {
+      const draft = await storage.getJson(storageKey);
+      if (draft && canRestore) {
+        reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
+        setIsDraftRestored(true);
+      }
+    }
+
+    // `name` is undefined for a reset, which is not an edit.
+    const subscription = watch((values, { name }) => {
+      if (name) {
+        canRestore = false;
+        storage.setJson(storageKey, values);
+      }
+    });
+    restoreDraft();
+
+    return () => {
+      canRestore = false;
+      subscription.unsubscribe();
+    };
+  }, [storage, storageKey, getValues, reset, watch]);
+
+  const clearDraft = useCallback(async () => {
+    setIsDraftRestored(false);
+    if (storageKey) {
+      await storage.removeItem(storageKey);
+    }
+  }, [storage, storageKey]);
+
+  return { isDraftRestored, clearDraft };
+}
