@@ -72,7 +72,8 @@ export async function startEmulators({
   });
   await waitUntilReady(emulators, {
     name: 'The emulators',
-    readyText: 'All emulators ready',
+    // The last line of the CLI's startup banner.
+    readyText: 'Issues? Report them',
     failureText: 'Failed to load function definition',
     onLog,
   });

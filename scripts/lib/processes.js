@@ -76,6 +76,7 @@ export function waitUntilReady({ child, exited }, { name, readyText, failureText
       reject(new ScriptError(`${name} did not start:\n${startupLines.join('\n')}`));
 
     function handleLine(line) {
+      if (child.killed) return;
       if (isReady) return onLog(line);
       startupLines.push(line);
       if (!line.includes(readyText)) return;
