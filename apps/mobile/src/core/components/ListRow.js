@@ -1,9 +1,10 @@
 import { Children, Fragment } from 'react';
 import { Pressable, View } from 'react-native';
-import { Divider, Switch } from 'react-native-paper';
+import { Switch } from 'react-native-paper';
 
 import { createStyles } from '../theme/index.js';
 import { Card } from './Card.js';
+import { Divider } from './Divider.js';
 import { Icon } from './Icon.js';
 import { Column } from './Layout.js';
 import { Text } from './Text.js';
@@ -152,5 +153,5 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
   disabled: { opacity: 0.5 },
   value: { maxWidth: '45%' },
   chevron: { marginHorizontal: -spacing.xs },
-  divider: { height: 1, marginLeft: spacing.lg },
+  divider: { marginLeft: spacing.lg },
 }));

@@ -1,5 +1,3 @@
-export { Divider } from 'react-native-paper';
-
 export { ActionSheet } from './ActionSheet.js';
 export { Avatar } from './Avatar.js';
 export { Banner } from './Banner.js';
@@ -8,6 +6,7 @@ export { Card } from './Card.js';
 export { Checkbox } from './Checkbox.js';
 export { Chip, ChipRow } from './Chip.js';
 export { CountBadge } from './CountBadge.js';
+export { Divider } from './Divider.js';
 export { EmptyState } from './EmptyState.js';
 export { ErrorBoundary } from './ErrorBoundary.js';
 export { ErrorState, PermissionState, UnavailableState } from './FailureStates.js';

@@ -22,7 +22,7 @@ export function useFormDraft(key, form) {
     let canRestore = true;
 
     async function restoreDraft() {
-      const draft = await storage.getJson(storageKey);
+      const draft = await storage.getItem(storageKey);
       if (draft && canRestore) {
         reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
         setIsDraftRestored(true);
@@ -33,7 +33,7 @@ export function useFormDraft(key, form) {
     const subscription = watch((values, { name }) => {
       if (name) {
         canRestore = false;
-        storage.setJson(storageKey, values);
+        storage.setItem(storageKey, values);
       }
     });
     restoreDraft();
