@@ -14,7 +14,8 @@ import { addCleanup, runScript, ScriptError } from './lib/runScript.js';
 
 const JOB_INTERVAL_MS = 5 * 60_000;
 const DATA_DIRECTORY = resolveRoot('.data/emulators');
-const ROUTINE_LOG_LINE = /Callable request verification passed/;
+const ROUTINE_LOG_LINE =
+  /Callable request verification passed|functions\[.*(initialized|disabled|ignored)/;
 
 function parseOptions() {
   try {
@@ -73,7 +74,7 @@ await runScript(async () => {
   const adminClient = createAdminClient();
   if (!empty && (await adminClient.db.listCollections()).length === 0) {
     console.log('Seeding the demo data…');
-    await seedDemoData(adminClient);
+    await emulators.runWithoutTriggers(() => seedDemoData(adminClient));
   }
 
   const env = {

@@ -1,11 +1,8 @@
-import {
-  createFakeEmailSender,
-  createFakePushGateway,
-  createFakeSmsSender,
-} from '@podmoga/dev-fakes/server/index.js';
+import { createFakePushGateway, createFakeSmsSender } from '@podmoga/dev-fakes/server/index.js';
 import { createFunctions } from '@podmoga/functions/createFunctions.js';
 import { initializeApp } from 'firebase-admin/app';
 import { onRequest } from 'firebase-functions/v2/https';
+import { createLocalEmailSender } from './createLocalEmailSender.js';
 import { DEV_SETTINGS } from './settings.js';
 
 /**
@@ -13,7 +10,7 @@ import { DEV_SETTINGS } from './settings.js';
  * @returns {Record<string, object>} Cloud Functions by name.
  */
 export function createDevFunctions() {
-  const emailSender = createFakeEmailSender();
+  const emailSender = createLocalEmailSender();
   const smsSender = createFakeSmsSender({ print: console.log });
   const pushGateway = createFakePushGateway();
   const functions = createFunctions({
@@ -42,7 +39,7 @@ export function createDevFunctions() {
     /** Lists the SMS, mail and pushes sent since the emulator's start. */
     getDevOutbox: onRequest(endpointOptions, (request, response) => {
       response.json({
-        messages: [...smsSender.sent, ...emailSender.sent],
+        messages: [...smsSender.sent, ...emailSender.getReceived()],
         pushes: pushGateway.sent,
       });
     }),

@@ -17,17 +17,19 @@ const PREVIEW_DIRECTORY = resolveRoot('dev/preview/dist');
  * @param {(context: {db: object, auth: object}) => Promise<void>} [seedData]
  * @returns {Promise<void>}
  */
-export async function startBrowserStack(seedData = ({ db }) => storeCities(db)) {
+export async function startBrowserStack(seedData) {
   process.env.CHROMIUM_PATH ??= findExecutable(CHROMIUM_NAMES, 'Install it, or set CHROMIUM_PATH.');
   mkdirSync(resolveRoot('test-results'), { recursive: true });
   const emulatorLog = createWriteStream(resolveRoot('test-results/emulators.log'));
 
   async function startBackend() {
-    await startEmulators({
+    const emulators = await startEmulators({
       only: ['auth', 'firestore', 'functions'],
       onLog: (line) => emulatorLog.write(`${line}\n`),
     });
-    await seedData(createAdminClient());
+    const adminClient = createAdminClient();
+    await storeCities(adminClient.db);
+    if (seedData) await emulators.runWithoutTriggers(() => seedData(adminClient));
   }
 
   await Promise.all([

@@ -26,6 +26,11 @@ async function writeConfig({ runDirectory, host, ports }) {
   await writeFile(join(runDirectory, 'firebase.json'), JSON.stringify(config));
 }
 
+async function callHub(ports, path) {
+  const response = await fetch(`http://${LOOPBACK_HOST}:${ports.hub}/${path}`, { method: 'PUT' });
+  if (!response.ok) throw new Error(`PUT /${path} on the hub failed with HTTP ${response.status}`);
+}
+
 /**
  * Starts Firebase emulators, and points the Firebase SDKs of this process and its children at
  * them. Inside `runScript` they stop when the script ends.
@@ -35,7 +40,11 @@ async function writeConfig({ runDirectory, host, ports }) {
  * @param {string} [options.host] The address that Auth, Firestore and Functions bind to.
  * @param {string} [options.dataDirectory] Imported at start and exported at stop.
  * @param {(line: string) => void} [options.onLog] Receives the output that follows the start.
- * @returns {Promise<{exited: Promise<number>, stop: () => Promise<void>}>}
+ * @returns {Promise<{
+ *   exited: Promise<number>,
+ *   stop: () => Promise<void>,
+ *   runWithoutTriggers: (writeData: () => Promise<void>) => Promise<void>
+ * }>} `runWithoutTriggers` needs the Functions emulator.
  */
 export async function startEmulators({
   only,
@@ -84,5 +93,13 @@ export async function startEmulators({
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
     FUNCTIONS_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.functions}`,
   });
-  return { exited: emulators.exited, stop: emulators.stop };
+  return {
+    exited: emulators.exited,
+    stop: emulators.stop,
+    async runWithoutTriggers(writeData) {
+      await callHub(ports, 'functions/disableBackgroundTriggers');
+      await writeData();
+      await callHub(ports, 'functions/enableBackgroundTriggers');
+    },
+  };
 }

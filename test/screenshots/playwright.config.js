@@ -3,6 +3,8 @@ import { BASE_CONFIG } from '@podmoga/test/e2e/support/baseConfig.js';
 
 export default defineConfig(BASE_CONFIG, {
   outputDir: '../../test-results/screenshots',
+  // The variants share the demo accounts, and an account holds one language at a time.
+  workers: 1,
   use: { deviceScaleFactor: 2 },
   projects: [
     { name: 'ru-light' },

@@ -4,6 +4,7 @@ import { createFactories } from '@podmoga/dev-seed/factories.js';
 import { COLLECTION, getCity, getCityCenter, LANGUAGE } from '@podmoga/domain';
 import { createConsoleErrorLog, OFFLINE_ERRORS } from './consoleErrors.js';
 import { loadPreview, signIn } from './preview.js';
+import { storeProfilePhoto } from './profilePhoto.js';
 
 /** One for each Playwright worker. They share Moscow's time zone, and are hours apart. */
 const TEST_CITY_IDS = ['kazan', 'voronezh', 'krasnodar', 'yaroslavl'];
@@ -29,7 +30,15 @@ export const test = base.extend({
     await provide({ ...city, center: getCityCenter(city) });
   },
 
-  factories: ({ admin, city }, provide) => provide(createFactories({ ...admin, cityId: city.id })),
+  async factories({ admin, city }, provide) {
+    const factories = createFactories({ ...admin, cityId: city.id });
+    async function createWorker(fields) {
+      const worker = await factories.createWorker(fields);
+      if (worker.profile.photoUrl) await storeProfilePhoto(admin.db, worker.profile);
+      return worker;
+    }
+    await provide({ ...factories, createWorker });
+  },
 
   async consoleErrors({}, provide) {
     const consoleErrors = createConsoleErrorLog();
