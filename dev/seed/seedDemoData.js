@@ -1,16 +1,29 @@
 import { storeCities } from '@podmoga/functions/core/storeCities.js';
+import { DEMO_CITIES } from './demo/cities.js';
+import { seedTestLogins } from './demo/seedTestLogins.js';
+import { seedVacancies } from './demo/seedVacancies.js';
+import { seedWorkers } from './demo/seedWorkers.js';
 import { createFactories } from './factories.js';
-import { TEST_LOGINS } from './testLogins.js';
+
+async function seedCity(context, demoCity) {
+  const listings = await seedVacancies(context.factories, demoCity);
+  const employers = listings.map(({ employer }) => employer);
+  const vacancies = listings.map(({ vacancy }) => vacancy);
+  const workers = await seedWorkers(context, demoCity, employers);
+  return { demoCity, employers, vacancies, workers };
+}
 
 /**
- * Fills empty emulators with the demo data. Triggers run on what it writes.
- * @param {{db: FirebaseFirestore.Firestore, auth: import('firebase-admin/auth').Auth}} context
+ * Fills empty emulators with invented workers, vacancies and reviews. It also writes the derived
+ * fields, so call it with triggers disabled.
+ * @param {{db: FirebaseFirestore.Firestore, auth: import('firebase-admin/auth').Auth}} adminClient
  * @returns {Promise<void>}
  */
-export async function seedDemoData(context) {
-  const { createEmployer, createModerator, createVacancy, createWorker } = createFactories(context);
-  await storeCities(context.db);
-  await createVacancy(await createEmployer(TEST_LOGINS.employer));
-  await createWorker(TEST_LOGINS.worker);
-  await createModerator(TEST_LOGINS.moderator);
+export async function seedDemoData({ db, auth }) {
+  const context = { db, factories: createFactories({ db, auth }) };
+  await storeCities(db);
+  const [moscowData] = await Promise.all(
+    DEMO_CITIES.map((demoCity) => seedCity(context, demoCity)),
+  );
+  await seedTestLogins(context, moscowData);
 }
