@@ -1,0 +1,6 @@
+/**
+ * @returns {number}
+ */
+export function useUnreadConversationCount() {
+  return 0;
+}

@@ -1,0 +1,2 @@
+export { createTestAdapters } from './createTestAdapters.js';
+export { createTestUser, renderScreen } from './renderScreen.js';

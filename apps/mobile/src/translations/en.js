@@ -1,0 +1,25 @@
+// The English texts of every namespace.
+export { en as common } from '../core/i18n/locales/en.js';
+export { en as errors } from '../core/errors/locales/en.js';
+export { en as ui } from '../core/components/locales/en.js';
+export { en as account } from '../features/account/locales/en.js';
+export { en as auth } from '../features/auth/locales/en.js';
+export { en as blocking } from '../features/blocking/locales/en.js';
+export { en as chat } from '../features/chat/locales/en.js';
+export { en as deletion } from '../features/deletion/locales/en.js';
+export { en as favorites } from '../features/favorites/locales/en.js';
+export { en as images } from '../features/images/locales/en.js';
+export { en as interviews } from '../features/interviews/locales/en.js';
+export { en as location } from '../features/location/locales/en.js';
+export { en as map } from '../features/map/locales/en.js';
+export { en as moderation } from '../features/moderation/locales/en.js';
+export { en as notifications } from '../features/notifications/locales/en.js';
+export { en as payGuides } from '../features/payGuides/locales/en.js';
+export { en as profile } from '../features/profile/locales/en.js';
+export { en as responses } from '../features/responses/locales/en.js';
+export { en as reviews } from '../features/reviews/locales/en.js';
+export { en as safety } from '../features/safety/locales/en.js';
+export { en as savedSearches } from '../features/savedSearches/locales/en.js';
+export { en as search } from '../features/search/locales/en.js';
+export { en as vacancies } from '../features/vacancies/locales/en.js';
+export { en as verification } from '../features/verification/locales/en.js';

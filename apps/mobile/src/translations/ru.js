@@ -1,0 +1,25 @@
+// The Russian texts of every namespace.
+export { ru as common } from '../core/i18n/locales/ru.js';
+export { ru as errors } from '../core/errors/locales/ru.js';
+export { ru as ui } from '../core/components/locales/ru.js';
+export { ru as account } from '../features/account/locales/ru.js';
+export { ru as auth } from '../features/auth/locales/ru.js';
+export { ru as blocking } from '../features/blocking/locales/ru.js';
+export { ru as chat } from '../features/chat/locales/ru.js';
+export { ru as deletion } from '../features/deletion/locales/ru.js';
+export { ru as favorites } from '../features/favorites/locales/ru.js';
+export { ru as images } from '../features/images/locales/ru.js';
+export { ru as interviews } from '../features/interviews/locales/ru.js';
+export { ru as location } from '../features/location/locales/ru.js';
+export { ru as map } from '../features/map/locales/ru.js';
+export { ru as moderation } from '../features/moderation/locales/ru.js';
+export { ru as notifications } from '../features/notifications/locales/ru.js';
+export { ru as payGuides } from '../features/payGuides/locales/ru.js';
+export { ru as profile } from '../features/profile/locales/ru.js';
+export { ru as responses } from '../features/responses/locales/ru.js';
+export { ru as reviews } from '../features/reviews/locales/ru.js';
+export { ru as safety } from '../features/safety/locales/ru.js';
+export { ru as savedSearches } from '../features/savedSearches/locales/ru.js';
+export { ru as search } from '../features/search/locales/ru.js';
+export { ru as vacancies } from '../features/vacancies/locales/ru.js';
+export { ru as verification } from '../features/verification/locales/ru.js';
