@@ -2,19 +2,36 @@ import { useTheme } from '@podmoga/mobile/core/theme/index.js';
 import { useId } from 'react';
 
 const TILE_SIZE = 800;
+const ROTATION_DEGREES = -8;
 const LIGHT_PALETTE = { land: '#EDF1F6', road: '#FFFFFF', park: '#D1F5E1', water: '#BAE3FB' };
 const DARK_PALETTE = { land: '#131D31', road: '#26334A', park: '#123A35', water: '#10405F' };
 
 const STREET_OFFSETS = [30, 95, 180, 245, 330, 420, 480, 565, 650, 735];
 const STREETS = STREET_OFFSETS.map((offset) => `M${offset} 0v800M0 ${offset}h800`).join('');
 const AVENUES = 'M180 0v800M565 0v800M0 330h800M0 735h800';
-const RIVER = 'M-200 560Q-100 500 0 560T200 560T400 560Q500 470 600 530T800 560T1000 560';
+const RIVER = 'M-400 560Q-200 690 0 560T400 560T800 560T1200 560';
 const PARKS = [
   { x: 38, y: 188, width: 134, height: 134 },
   { x: 428, y: 103, width: 129, height: 69 },
   { x: 253, y: 658, width: 159, height: 69 },
   { x: 658, y: 338, width: 69, height: 134 },
 ];
+
+function getPatternTransform(camera, viewport) {
+  // The pattern restarts at each zoom level, so that streets keep a readable size.
+  const tileScale = 2 ** ((Math.log2(camera.scale) % 1) - 0.5);
+  // Offsets are taken modulo the tile, along its rotated axes, to stay within SVG's precision.
+  const getOffset = (world) => -((world * camera.scale) / tileScale) % TILE_SIZE;
+  const angle = (ROTATION_DEGREES * Math.PI) / 180;
+  const offsetX = getOffset(camera.x * Math.cos(angle) + camera.y * Math.sin(angle));
+  const offsetY = getOffset(camera.y * Math.cos(angle) - camera.x * Math.sin(angle));
+  return [
+    `translate(${viewport.x} ${viewport.y})`,
+    `rotate(${ROTATION_DEGREES})`,
+    `scale(${tileScale})`,
+    `translate(${offsetX} ${offsetY})`,
+  ].join(' ');
+}
 
 /**
  * An invented town that repeats across the world and moves with the camera.
@@ -26,14 +43,6 @@ const PARKS = [
 export function StreetPattern({ camera, viewport }) {
   const patternId = useId();
   const palette = useTheme().isDark ? DARK_PALETTE : LIGHT_PALETTE;
-  // The pattern restarts at each zoom level, so that streets keep a readable size.
-  const tileScale = 2 ** ((Math.log2(camera.scale) % 1) - 0.5);
-  // Moving the tile by whole periods along its own axes keeps the numbers within SVG's precision.
-  const angle = (-8 * Math.PI) / 180;
-  const getOffset = (world) => -((world * camera.scale) / tileScale) % TILE_SIZE;
-  const offsetX = getOffset(camera.x * Math.cos(angle) + camera.y * Math.sin(angle));
-  const offsetY = getOffset(camera.y * Math.cos(angle) - camera.x * Math.sin(angle));
-  const transform = `translate(${viewport.x} ${viewport.y}) rotate(${(angle * 180) / Math.PI}) scale(${tileScale}) translate(${offsetX} ${offsetY})`;
 
   return (
     <>
@@ -42,7 +51,7 @@ export function StreetPattern({ camera, viewport }) {
         width={TILE_SIZE}
         height={TILE_SIZE}
         patternUnits="userSpaceOnUse"
-        patternTransform={transform}
+        patternTransform={getPatternTransform(camera, viewport)}
       >
         {PARKS.map((park) => (
           <rect key={park.x} {...park} rx={16} fill={palette.park} />
