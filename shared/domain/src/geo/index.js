@@ -1,1 +1,2 @@
+export { findGeohashPrefixes } from './cells.js';
 export * from './points.js';

@@ -1,0 +1,75 @@
+import {
+  COLLECTION,
+  isListingAvailable,
+  LISTING_MODEL,
+  LISTING_TYPE,
+  USER_LIST,
+} from '@podmoga/domain';
+import {
+  awaitWrite,
+  readDocumentsByIds,
+  subscribeToDocument,
+} from '@podmoga/mobile/core/firebase/index.js';
+import { arrayRemove, arrayUnion, collection, doc, query, setDoc, where } from 'firebase/firestore';
+
+/** @typedef {import('@podmoga/mobile/core/firebase/createFirebaseClient.js').FirebaseClient} FirebaseClient */
+
+/**
+ * @typedef {object} Favorite
+ * @property {string} id
+ * @property {import('@podmoga/domain').Listing | null} listing `null` when no longer available.
+ */
+
+const ID_FIELD = { [LISTING_TYPE.WORKER]: 'workerIds', [LISTING_TYPE.VACANCY]: 'vacancyIds' };
+
+function getListReference({ firestore }, userId) {
+  return doc(firestore, COLLECTION.USERS, userId, COLLECTION.LISTS, USER_LIST.FAVORITES);
+}
+
+/**
+ * @param {FirebaseClient} firebase
+ * @param {{userId: string, listingType: string}} owner
+ * @param {(listingIds: string[]) => void} onData Newest first; includes unacknowledged changes.
+ * @param {(error: Error) => void} [onError]
+ * @returns {() => void} Stops listening.
+ */
+export function subscribeToFavoriteIds(firebase, { userId, listingType }, onData, onError) {
+  return subscribeToDocument(
+    getListReference(firebase, userId),
+    (list) => onData([...(list?.[ID_FIELD[listingType]] ?? [])].reverse()),
+    onError,
+  );
+}
+
+/**
+ * @param {FirebaseClient} firebase
+ * @param {{userId: string, listingType: string, listingId: string, isFavorite: boolean}} change
+ * @returns {Promise<void>}
+ */
+export function setFavorite(firebase, { userId, listingType, listingId, isFavorite }) {
+  const change = { [ID_FIELD[listingType]]: (isFavorite ? arrayUnion : arrayRemove)(listingId) };
+  return awaitWrite(setDoc(getListReference(firebase, userId), change, { merge: true }));
+}
+
+/**
+ * Reads listings with one query per 30 ids.
+ * @param {FirebaseClient} firebase
+ * @param {{listingType: string, listingIds: string[], nowMs: number}} request
+ * @returns {Promise<Favorite[]>} In the order of `listingIds`.
+ */
+export async function readFavorites({ firestore }, { listingType, listingIds, nowMs }) {
+  const model = LISTING_MODEL[listingType];
+  const [publishedField, publishedValue] = model.publishedCondition;
+  const visibleListings = query(
+    collection(firestore, model.collection),
+    where(publishedField, '==', publishedValue),
+    where('hidden', '==', false),
+  );
+  const listings = (await readDocumentsByIds(visibleListings, listingIds)).filter((listing) =>
+    isListingAvailable(listingType, listing, nowMs),
+  );
+  return listingIds.map((id) => ({
+    id,
+    listing: listings.find((listing) => listing.id === id) ?? null,
+  }));
+}
