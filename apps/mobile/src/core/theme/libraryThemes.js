@@ -1,5 +1,6 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know MD3LightTheme or MD3DarkTheme and would bundle all of Paper.
+import { DefaultTheme as PAPER_THEME } from 'react-native-paper';
 
 /**
  * Maps the app theme to react-native-paper's colour roles.
@@ -7,11 +8,11 @@ import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
  * @returns {import('react-native-paper').MD3Theme}
  */
 export function createPaperTheme({ isDark, colors }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...PAPER_THEME,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...PAPER_THEME.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.tonal,
@@ -41,7 +42,7 @@ export function createPaperTheme({ isDark, colors }) {
  * @returns {import('@react-navigation/native').Theme}
  */
 export function createNavigationTheme({ isDark, colors }) {
-  const { fontFamily } = MD3LightTheme.fonts.default;
+  const { fontFamily } = PAPER_THEME.fonts.default;
   return {
     ...DefaultTheme,
     dark: isDark,
