@@ -15,7 +15,7 @@ import { addCleanup, runScript, ScriptError } from './lib/runScript.js';
 const JOB_INTERVAL_MS = 5 * 60_000;
 const DATA_DIRECTORY = resolveRoot('.data/emulators');
 const ROUTINE_LOG_LINE =
-  /Callable request verification passed|functions\[.*(initialized|disabled|ignored)/;
+  /^[i✔] |^\s*$|^Serving at port|Debugger listening|docs\/inspector|verification passed/;
 
 function parseOptions() {
   try {
