@@ -10,11 +10,11 @@ import { useFavorite } from '../hooks/useFavorite.js';
  */
 export function FavoriteButton({ listingType, listingId }) {
   const { t } = useTranslation('favorites');
-  const { haptics } = useAdapters();
+  const { system } = useAdapters();
   const { isFavorite, toggleFavorite } = useFavorite(listingType, listingId);
 
   function toggleWithHaptic() {
-    haptics.playLightHaptic();
+    system.playLightHaptic();
     toggleFavorite();
   }
 
