@@ -1,0 +1,148 @@
+import {
+  buildGeoFields,
+  buildNewVacancy,
+  COLLECTION,
+  getCity,
+  getCityCurrency,
+  getListingPoint,
+} from '@podmoga/domain';
+import {
+  awaitWrite,
+  callFunction,
+  readDocument,
+  subscribeToDocument,
+  subscribeToQuery,
+} from '@podmoga/mobile/core/firebase/index.js';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
+
+/** @typedef {import('@podmoga/mobile/core/firebase/createFirebaseClient.js').FirebaseClient} FirebaseClient */
+/** @typedef {import('@podmoga/domain').Vacancy} Vacancy */
+
+function getVacancyReference({ firestore }, vacancyId) {
+  return doc(firestore, COLLECTION.VACANCIES, vacancyId);
+}
+
+function getAddressReference({ firestore, auth }, vacancyId) {
+  return doc(firestore, COLLECTION.USERS, auth.currentUser.uid, COLLECTION.ADDRESSES, vacancyId);
+}
+
+/**
+ * @param {FirebaseClient} firebase
+ * @returns {string} A new id, made on the device so that a repeated save creates no duplicate.
+ */
+export function createVacancyId({ firestore }) {
+  return doc(collection(firestore, COLLECTION.VACANCIES)).id;
+}
+
+/**
+ * @param {object} values The result of `vacancyDraftSchema`.
+ * @returns {object} The public fields that the owner writes.
+ */
+export function buildVacancyContent(values) {
+  const { title, category, description, schedule, budget, budgetUnit, startDate, urgent } = values;
+  return {
+    ...{ title, category, description, schedule, budget, budgetUnit, startDate, urgent },
+    ...buildGeoFields(values.point),
+    cityId: values.cityId,
+    currency: getCityCurrency(getCity(values.cityId)),
+    hasAddress: values.address !== '',
+  };
+}
+
+/**
+ * Creates a draft or updates a vacancy, together with its private address.
+ * @param {FirebaseClient} firebase
+ * @param {object} values The result of `vacancyDraftSchema`, with `id`.
+ * @returns {Promise<void>}
+ */
+export async function saveVacancy(firebase, values) {
+  const reference = getVacancyReference(firebase, values.id);
+  const addressReference = getAddressReference(firebase, values.id);
+  const content = { ...buildVacancyContent(values), updatedAt: serverTimestamp() };
+  const batch = writeBatch(firebase.firestore);
+
+  if (await readDocument(reference)) {
+    batch.update(reference, content);
+  } else {
+    const employerId = firebase.auth.currentUser.uid;
+    batch.set(reference, { ...buildNewVacancy({ employerId, cityId: values.cityId }), ...content });
+  }
+  if (content.hasAddress) {
+    batch.set(addressReference, { text: values.address });
+  } else {
+    batch.delete(addressReference);
+  }
+  await awaitWrite(batch.commit());
+}
+
+/**
+ * @param {FirebaseClient} firebase
+ * @param {string} vacancyId
+ * @returns {Promise<(Vacancy & {point: object | null, address: string}) | null>} The user's own
+ *   vacancy with its private address; `null` for a missing or a foreign one.
+ */
+export async function readEditableVacancy(firebase, vacancyId) {
+  const [vacancy, address] = await Promise.all([
+    readDocument(getVacancyReference(firebase, vacancyId)),
+    readDocument(getAddressReference(firebase, vacancyId)),
+  ]);
+  if (vacancy?.employerId !== firebase.auth.currentUser.uid) return null;
+  return { ...vacancy, point: getListingPoint(vacancy), address: address?.text ?? '' };
+}
+
+/**
+ * @param {FirebaseClient} firebase
+ * @param {string} vacancyId
+ * @param {(vacancy: Vacancy | null) => void} onData `null` when the user cannot read it.
+ * @param {(error: Error) => void} [onError]
+ * @returns {() => void} Stops listening.
+ */
+export function subscribeToVacancy(firebase, vacancyId, onData, onError) {
+  return subscribeToDocument(getVacancyReference(firebase, vacancyId), onData, onError);
+}
+
+/**
+ * @param {FirebaseClient} firebase
+ * @param {{itemLimit: number}} options
+ * @param {(vacancies: Vacancy[]) => void} onData
+ * @param {(error: Error) => void} [onError]
+ * @returns {() => void} Stops listening.
+ */
+export function subscribeToMyVacancies({ firestore, auth }, { itemLimit }, onData, onError) {
+  const vacanciesQuery = query(
+    collection(firestore, COLLECTION.VACANCIES),
+    where('employerId', '==', auth.currentUser.uid),
+    // The descending order of the values is the display order: published, paused, draft, closed.
+    orderBy('status', 'desc'),
+    orderBy('updatedAt', 'desc'),
+    limit(itemLimit),
+  );
+  return subscribeToQuery(vacanciesQuery, onData, onError);
+}
+
+/**
+ * @param {FirebaseClient} firebase
+ * @param {{vacancyId: string, status: string, hiredWorkerId?: string | null}} change
+ * @returns {Promise<void>}
+ */
+export function setVacancyStatus(firebase, change) {
+  return callFunction(firebase, 'setVacancyStatus', change);
+}
+
+/**
+ * @param {FirebaseClient} firebase
+ * @param {string} vacancyId
+ * @returns {Promise<void>}
+ */
+export function deleteVacancy(firebase, vacancyId) {
+  return callFunction(firebase, 'deleteVacancy', { vacancyId });
+}
