@@ -2,6 +2,8 @@ import { test as base, expect } from '@playwright/test';
 import { createAdminClient } from '@podmoga/dev-seed/adminClient.js';
 import { createFactories } from '@podmoga/dev-seed/factories.js';
 import { COLLECTION, getCity, getCityCenter, LANGUAGE } from '@podmoga/domain';
+import { createI18n } from '@podmoga/mobile/core/i18n/index.js';
+import { TRANSLATIONS } from '@podmoga/mobile/translations/index.js';
 import { createConsoleErrorLog, OFFLINE_ERRORS } from './consoleErrors.js';
 import { loadPreview, signIn } from './preview.js';
 import { storeProfilePhoto } from './profilePhoto.js';
@@ -19,6 +21,8 @@ async function deleteListings(db, cityId) {
 /** Playwright's `test` with the app's fixtures, which `docs/testing.md` lists. */
 export const test = base.extend({
   language: [LANGUAGE.RU, { option: true }],
+
+  t: ({ language }, provide) => provide(createI18n({ resources: TRANSLATIONS, language }).t),
 
   admin: [({}, provide) => provide(createAdminClient()), { scope: 'worker' }],
 
