@@ -101,8 +101,8 @@ service cloud.firestore {
     }
 
     function getListingKeys() {
-      return ['cityId', 'currency', 'lat', 'lng', 'geohash', 'geohash4', 'geohash5', 'geohash6',
-        'hasAddress', 'updatedAt'];
+      return ['cityId', 'currency', 'lat', 'lng', 'geohash', 'geohash3', 'geohash4', 'hasAddress',
+        'updatedAt'];
     }
 
     function isRoundedCoordinate(value, maxDegrees) {
@@ -113,13 +113,12 @@ service cloud.firestore {
     function hasValidPin(data) {
       return isRoundedCoordinate(data.lat, 90) && isRoundedCoordinate(data.lng, 180)
         && data.geohash.matches('[0-9b-hjkmnp-z]{9}')
-        && [data.geohash4, data.geohash5, data.geohash6]
-          == [data.geohash[0:4], data.geohash[0:5], data.geohash[0:6]];
+        && data.geohash3 == data.geohash[0:3] && data.geohash4 == data.geohash[0:4];
     }
 
     function hasNoPin(data) {
-      return [data.lat, data.lng, data.geohash, data.geohash4, data.geohash5, data.geohash6]
-        == [null, null, null, null, null, null];
+      return [data.lat, data.lng, data.geohash, data.geohash3, data.geohash4]
+        == [null, null, null, null, null];
     }
 
     function isValidListing(data) {

@@ -43,7 +43,7 @@ describe.each([PROFILE, VACANCY])('$path', (listing) => {
     ['exact coordinates', { lat: 55.7521 }],
     ['a latitude over 90', { lat: 91 }],
     ['half a pin', { lng: null }],
-    ['a cell that is no prefix of the geohash', { geohash5: 'zzzzz' }],
+    ['a cell that is no prefix of the geohash', { geohash4: 'zzzz' }],
     ['no location while published', buildGeoFields(null)],
     ['an unknown city', { cityId: 'atlantis' }],
     ['the currency of another country', { currency: 'KZT' }],

@@ -34,9 +34,8 @@ export function buildGeoFields(point) {
     lat,
     lng,
     geohash,
+    geohash3: geohash?.slice(0, 3) ?? null,
     geohash4: geohash?.slice(0, 4) ?? null,
-    geohash5: geohash?.slice(0, 5) ?? null,
-    geohash6: geohash?.slice(0, 6) ?? null,
   };
 }
 
