@@ -1,0 +1,120 @@
+import { roundPoint } from '@podmoga/domain';
+import { useAdapters } from '@podmoga/mobile/core/adapters/index.js';
+import {
+  Banner,
+  Button,
+  Column,
+  EmptyState,
+  Sheet,
+  Text,
+} from '@podmoga/mobile/core/components/index.js';
+import { createStyles } from '@podmoga/mobile/core/theme/index.js';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDevicePoint } from '../hooks/useDevicePoint.js';
+import { getPinRegion } from '../mapRegions.js';
+import { PinMap } from './PinMap.js';
+
+function PickerBody({ city, point, onConfirm }) {
+  const { t } = useTranslation('location');
+  const styles = useStyles();
+  const { system } = useAdapters();
+  const { requestPoint, failure } = useDevicePoint();
+  const mapRef = useRef(null);
+  // Null until the user acts, so that the city centre is never saved as a location by accident.
+  const [chosenPoint, setChosenPoint] = useState(point);
+  const [isDevicePoint, setIsDevicePoint] = useState(false);
+
+  function movePin(nextPoint) {
+    setChosenPoint(nextPoint);
+    mapRef.current?.animateToRegion(getPinRegion(city, nextPoint));
+  }
+
+  async function movePinToDevice() {
+    const devicePoint = await requestPoint();
+    setIsDevicePoint(devicePoint !== null);
+    if (devicePoint) movePin(devicePoint);
+  }
+
+  const fallback = (
+    <View style={styles.fallback}>
+      <EmptyState
+        compact
+        icon={isDevicePoint ? 'navigate' : 'map-outline'}
+        title={isDevicePoint ? t('picker.positionFound') : t('mapFailed')}
+        message={isDevicePoint ? t('picker.confirmPosition') : t('picker.mapFailedHint')}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <Text variant="secondary" tone="secondary" style={styles.instruction}>
+        {t('picker.instruction')}
+      </Text>
+      <PinMap
+        ref={mapRef}
+        accessibilityLabel={t('picker.map')}
+        initialRegion={getPinRegion(city, point)}
+        onPress={movePin}
+        onRegionChange={(region, { isGesture }) => isGesture && setChosenPoint(region)}
+        fallback={fallback}
+      />
+      <Column gap="sm" style={styles.footer}>
+        {failure === 'denied' && (
+          <Banner
+            tone="warning"
+            icon="location-outline"
+            message={t('picker.denied')}
+            action={{ label: t('ui:openSettings'), onPress: system.openSettings }}
+          />
+        )}
+        {failure === 'noFix' && <Banner tone="warning" message={t('picker.noFix')} />}
+        <Button
+          variant="tonal"
+          icon="navigate"
+          label={t('picker.myPosition')}
+          onPress={movePinToDevice}
+        />
+        <Button
+          label={t('picker.confirm')}
+          disabled={!chosenPoint}
+          onPress={() => onConfirm(roundPoint(chosenPoint))}
+        />
+      </Column>
+    </>
+  );
+}
+
+/**
+ * A full-height map on which the user places a pin.
+ * @param {object} props
+ * @param {boolean} props.visible
+ * @param {() => void} props.onClose
+ * @param {import('@podmoga/domain').City} props.city
+ * @param {import('@podmoga/domain').Point | null} props.point The pin to start from.
+ * @param {(point: import('@podmoga/domain').Point) => void} props.onSelect Receives a rounded point.
+ * @returns {import('react').ReactNode}
+ */
+export function LocationPicker({ visible, onClose, city, point, onSelect }) {
+  const { t } = useTranslation('location');
+
+  function confirmPoint(chosenPoint) {
+    onSelect(chosenPoint);
+    onClose();
+  }
+
+  return (
+    <Sheet fullHeight scroll={false} title={t('picker.title')} visible={visible} onClose={onClose}>
+      <PickerBody city={city} point={point} onConfirm={confirmPoint} />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  instruction: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  fallback: { flex: 1, paddingHorizontal: spacing.screen, backgroundColor: colors.background },
+  footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+}));
