@@ -39,12 +39,13 @@ export function Banner({
         ) : null}
         <Text variant="secondary" color={foreground}>
           {message}
+          {action ? ' ' : null}
+          {action ? (
+            <Text variant="label" color={foreground} style={styles.action}>
+              {action.label}
+            </Text>
+          ) : null}
         </Text>
-        {action ? (
-          <Text variant="label" color={foreground} style={styles.action}>
-            {action.label}
-          </Text>
-        ) : null}
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/index.js';
+import { ScrollToViewContext } from './ScrollContainer.js';
 
 const ENTER_DURATION_MS = 220;
 const EXIT_DURATION_MS = 160;
@@ -48,7 +49,8 @@ export function BaseModal({ visible, onClose, onHidden, label, style, children, 
       style={[styles.modal, style]}
       {...props}
     >
-      {children}
+      {/* The scroll view of the screen behind does not contain the modal's views. */}
+      <ScrollToViewContext value={null}>{children}</ScrollToViewContext>
       <UnmountListener onUnmount={onHidden} />
     </Modal>
   );

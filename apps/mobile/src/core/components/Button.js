@@ -1,9 +1,14 @@
+import { useWindowDimensions } from 'react-native';
+
 import { createStyles, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Spinner } from './Spinner.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 import { useAsyncPress } from './useAsyncPress.js';
+
+// Above this scale two buttons on one line of a 320 pt screen would break their words.
+const SHARED_ROW_MAX_FONT_SCALE = 1.3;
 
 const COLOR_NAMES_BY_VARIANT = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -36,6 +41,7 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { isPending, runPress } = useAsyncPress(onPress);
   const isBusy = loading || isPending;
   const { background, foreground } = COLOR_NAMES_BY_VARIANT[variant];
@@ -54,7 +60,7 @@ export function Button({
         variant === 'outline' && styles.outline,
         !isFilled && styles.unfilled,
         disabled && isFilled && styles.disabled,
-        flex && styles.flex,
+        flex && (fontScale > 1 ? styles.flexByLabel : styles.flex),
         style,
       ]}
       {...props}
@@ -66,6 +72,7 @@ export function Button({
       <Text
         variant="bodyStrong"
         align="center"
+        maxFontSizeMultiplier={flex ? SHARED_ROW_MAX_FONT_SCALE : undefined}
         color={color}
         style={size === 'small' && styles.smallLabel}
       >
@@ -96,4 +103,5 @@ const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   },
   disabled: { backgroundColor: colors.skeleton },
   flex: { flex: 1 },
+  flexByLabel: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 }));

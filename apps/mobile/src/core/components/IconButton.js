@@ -4,6 +4,7 @@ import { createStyles, useTheme } from '../theme/index.js';
 import { CountBadge } from './CountBadge.js';
 import { Icon } from './Icon.js';
 import { Spinner } from './Spinner.js';
+import { getToneColor } from './toneColor.js';
 import { Touchable } from './Touchable.js';
 import { useAsyncPress } from './useAsyncPress.js';
 
@@ -40,7 +41,7 @@ export function IconButton({
   const styles = useStyles();
   const { isPending, runPress } = useAsyncPress(onPress);
   const isBusy = loading || isPending;
-  const { colors } = useTheme();
+  const color = getToneColor(useTheme(), tone);
 
   return (
     <View style={[disabled && styles.disabled, style]}>
@@ -53,9 +54,9 @@ export function IconButton({
         {...props}
       >
         {isBusy ? (
-          <Spinner aria-hidden color={colors[tone] ?? colors.primary} />
+          <Spinner aria-hidden color={color} />
         ) : (
-          <Icon name={icon} size={variant === 'plain' ? 24 : 22} tone={tone} />
+          <Icon name={icon} size={variant === 'plain' ? 24 : 22} color={color} />
         )}
       </Touchable>
       <View aria-hidden style={styles.badge}>

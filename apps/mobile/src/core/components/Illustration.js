@@ -4,13 +4,16 @@ import { createStyles, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { CategoryIcon, IconTile } from './IconTile.js';
 
-const FIRST_TILE_ANGLE = -Math.PI / 5;
+const TOP_ANGLE = -Math.PI / 2;
+const UPPER_RIGHT_ANGLE = -Math.PI / 4.5;
 const TILE_BORDER_WIDTH = 4;
 
 function getTilePosition({ index, count, size, tileSize }) {
-  const angle = FIRST_TILE_ANGLE + (2 * Math.PI * index) / count;
+  const step = (2 * Math.PI) / count;
+  // With three tiles or more the last one is at the top, which makes the ring symmetrical.
+  const angle = (count < 3 ? UPPER_RIGHT_ANGLE : TOP_ANGLE + step) + step * index;
   const centerOffset = (size - tileSize) / 2;
-  const orbitRadius = size * 0.44;
+  const orbitRadius = size * 0.42;
   return {
     left: centerOffset + orbitRadius * Math.cos(angle),
     top: centerOffset + orbitRadius * Math.sin(angle),

@@ -151,7 +151,7 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
   switchRow: { paddingVertical: 0 },
   switchLabel: { flex: 1, paddingHorizontal: 0 },
   disabled: { opacity: 0.5 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '52%' },
   chevron: { marginHorizontal: -spacing.xs },
   divider: { marginLeft: spacing.lg },
 }));

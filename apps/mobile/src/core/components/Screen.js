@@ -99,6 +99,7 @@ export function Screen({
   ...bodyProps
 }) {
   const styles = useStyles();
+  const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
@@ -106,7 +107,7 @@ export function Screen({
   const bottomInset = isInTab ? 0 : insets.bottom;
   const Body = scroll ? ScrollingBody : FixedBody;
   const padding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
-  const bannerStyle = !bodyProps.footer && { paddingBottom: 8 + bottomInset };
+  const bannerStyle = !bodyProps.footer && { paddingBottom: spacing.sm + bottomInset };
 
   return (
     <View style={[styles.screen, padding]}>

@@ -28,6 +28,7 @@ export function ScreenHeader({ title, subtitle, overline, actions, large, onBack
             role="heading"
             variant={large ? 'title' : 'cardTitle'}
             bold
+            style={!large && styles.title}
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}
           >
@@ -57,4 +58,5 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
   withBack: { paddingLeft: 2 },
   large: { minHeight: 64, paddingRight: spacing.screen, paddingTop: spacing.sm },
   titles: { flex: 1 },
+  title: { fontSize: 18 },
 }));

@@ -35,6 +35,7 @@ export function ScrollContainer({
   return (
     <Component
       ref={scrollRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
       {...props}

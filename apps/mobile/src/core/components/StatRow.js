@@ -19,14 +19,14 @@ export function StatRow({ items }) {
   const fitsOneLine = width / items.length >= MIN_COLUMN_WIDTH * fontScale;
   const columnCount = fitsOneLine ? items.length : 2;
   return (
-    <Card contentStyle={styles.content}>
+    <Card padded={false} contentStyle={[styles.content, !fitsOneLine && styles.wrapped]}>
       {items.map(({ value, label, icon, iconTone = 'star' }, index) => (
         <View
           key={label}
           accessible
           style={[
             styles.item,
-            { flexBasis: `${Math.floor(100 / columnCount)}%` },
+            !fitsOneLine && styles.half,
             index % columnCount > 0 && styles.divided,
           ]}
         >
@@ -46,14 +46,10 @@ export function StatRow({ items }) {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  content: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 0,
-    paddingHorizontal: 0,
-    paddingVertical: spacing.md,
-  },
-  item: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: spacing.xs },
+  content: { flexDirection: 'row', paddingVertical: spacing.md },
+  wrapped: { flexWrap: 'wrap', rowGap: spacing.md },
+  half: { flexBasis: '50%' },
+  item: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingHorizontal: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
   label: { fontSize: 13, lineHeight: 18 },
 }));

@@ -11,11 +11,20 @@ const MAX_FONT_SCALE = 2;
  *   align?: 'left' | 'center' | 'right', bold?: boolean}} props
  * @returns {import('react').ReactNode}
  */
-export function Text({ variant = 'body', tone = 'default', color, align, bold, style, ...props }) {
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  color,
+  align,
+  bold,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+  ...props
+}) {
   const theme = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         theme.typography[variant],
         { color: color ?? getToneColor(theme, tone), textAlign: align, flexShrink: 1 },

@@ -29,11 +29,11 @@ test('Button ignores presses until its async handler settles', async () => {
   expect(save).toHaveBeenCalledTimes(2);
 });
 
-test('IconButton includes its count in its name', () => {
+test('IconButton includes its count in its name', async () => {
   renderWithUiProviders(
     <IconButton icon="options" label="Фильтры" count={2} onPress={jest.fn()} />,
   );
-  expect(screen.getByRole('button', { name: 'Фильтры: 2' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Фильтры: 2' })).toBeOnTheScreen();
 });
 
 test('Card keeps its corner control outside its own button', () => {

@@ -6,20 +6,28 @@ import { Chip, ChipRow, Column, IconButton, Text } from '../components/index.js'
 import { Input } from './TextField.js';
 
 const MAX_SHOWN_SUGGESTIONS = 10;
+const EMPTY_INPUT = { text: '', typedTags: [] };
 
 function includesTag(tags, tag) {
   return tags.some((other) => normalizeSearchText(other) === normalizeSearchText(tag));
 }
 
+function parseTags(text) {
+  return text
+    .split(',')
+    .map((part) => part.trim().replace(/\s+/g, ' '))
+    .filter(Boolean);
+}
+
 /**
- * Edits a list of short texts, chosen from `suggestions` or typed. Commas separate typed tags, and
- * text that is left in the input is added when the input loses focus.
+ * Edits a list of short texts, chosen from `suggestions` or typed. Commas separate typed tags.
+ * Text that is still in the input already counts in `value`, so a submit cannot lose it.
  * @param {{value: string[], onChange: (tags: string[]) => void, label: string,
  *   suggestions?: string[], placeholder?: string, maxCount?: number, maxLength?: number}} props
  * @returns {import('react').ReactNode}
  */
 export function TagInput({
-  value: tags,
+  value,
   onChange,
   label,
   suggestions = [],
@@ -28,28 +36,31 @@ export function TagInput({
   maxLength,
 }) {
   const { t } = useTranslation('ui');
-  const [text, setText] = useState('');
+  const [{ text, typedTags }, setInput] = useState(EMPTY_INPUT);
+  const tags = value.filter((tag) => !typedTags.includes(tag));
   const isFull = tags.length >= maxCount;
   const shownSuggestions = suggestions
     .filter((suggestion) => !includesTag(tags, suggestion))
     .filter((suggestion) => normalizeSearchText(suggestion).includes(normalizeSearchText(text)))
     .slice(0, MAX_SHOWN_SUGGESTIONS);
 
-  function addTags(newTags) {
-    const nextTags = [...tags];
-    for (const tag of newTags) {
-      if (tag && nextTags.length < maxCount && !includesTag(nextTags, tag)) {
-        nextTags.push(tag);
-      }
-    }
-    setText('');
-    onChange(nextTags);
+  function changeText(nextText) {
+    const nextTypedTags = parseTags(nextText)
+      .filter(
+        (tag, index, parsedTags) => !includesTag([...tags, ...parsedTags.slice(0, index)], tag),
+      )
+      .slice(0, maxCount - tags.length);
+    setInput({ text: nextText, typedTags: nextTypedTags });
+    onChange([...tags, ...nextTypedTags]);
   }
 
-  function addTypedTags() {
-    if (text) {
-      addTags(text.split(',').map((part) => part.trim().replace(/\s+/g, ' ')));
-    }
+  function commitTypedTags() {
+    setInput(EMPTY_INPUT);
+  }
+
+  function addSuggestion(suggestion) {
+    setInput(EMPTY_INPUT);
+    onChange([...tags, suggestion]);
   }
 
   return (
@@ -64,7 +75,7 @@ export function TagInput({
               label={tag}
               selected
               trailingIcon="close"
-              onPress={() => onChange(tags.filter((other) => other !== tag))}
+              onPress={() => onChange(value.filter((other) => other !== tag))}
             />
           ))}
         </ChipRow>
@@ -81,11 +92,10 @@ export function TagInput({
           maxLength={maxLength}
           enterKeyHint="done"
           submitBehavior="submit"
-          onChangeText={setText}
-          onSubmitEditing={addTypedTags}
-          onBlur={addTypedTags}
+          onChangeText={changeText}
+          onSubmitEditing={commitTypedTags}
           trailing={
-            <IconButton icon="add" tone="primary" label={t('form.add')} onPress={addTypedTags} />
+            <IconButton icon="add" tone="primary" label={t('form.add')} onPress={commitTypedTags} />
           }
         />
       )}
@@ -96,7 +106,7 @@ export function TagInput({
               key={suggestion}
               icon="add"
               label={suggestion}
-              onPress={() => addTags([suggestion])}
+              onPress={() => addSuggestion(suggestion)}
             />
           ))}
         </ChipRow>

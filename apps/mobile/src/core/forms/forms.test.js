@@ -109,6 +109,22 @@ describe('FormTagInput', () => {
     expect(onSave.mock.calls[0][0].skills).toEqual(['Первая помощь', 'Шитьё']);
   });
 
+  test('submits text that is still in the input', async () => {
+    const onSave = await renderEditor();
+    await typeText('Навыки', 'Шит');
+    await typeText('Навыки', 'Шитьё');
+    await pressControl('button', 'Сохранить');
+    expect(onSave.mock.calls[0][0].skills).toEqual(['Шитьё']);
+  });
+
+  test('replaces the typed prefix with the pressed suggestion', async () => {
+    const onSave = await renderEditor();
+    await typeText('Навыки', 'перв');
+    await pressControl('button', 'Первая помощь');
+    await pressControl('button', 'Сохранить');
+    expect(onSave.mock.calls[0][0].skills).toEqual(['Первая помощь']);
+  });
+
   test('states the limit once it is reached', async () => {
     await renderEditor();
     await addSkills('Шитьё, Глажка, Выпечка');
