@@ -1,4 +1,5 @@
 export { ChipSelect } from './ChipSelect.js';
+export { DateField, FormDateField } from './DateField.js';
 export { Field } from './Field.js';
 export { Form } from './Form.js';
 export {

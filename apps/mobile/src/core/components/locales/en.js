@@ -24,6 +24,7 @@ export const en = {
   form: {
     add: 'Add',
     clear: 'Clear',
+    done: 'Done',
     optional: 'optional',
     remove: 'Remove: {{value}}',
     select: 'Select',

@@ -24,6 +24,7 @@ export const ru = {
   form: {
     add: 'Добавить',
     clear: 'Очистить',
+    done: 'Готово',
     optional: 'необязательно',
     remove: 'Убрать: {{value}}',
     select: 'Выбрать',
