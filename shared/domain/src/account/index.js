@@ -1,1 +1,2 @@
-export {};
+export * from './isVerificationCurrent.js';
+export * from './schemas.js';

@@ -1,1 +1,2 @@
-export {};
+export * from './contacts.js';
+export * from './signIn.js';

@@ -1,1 +1,3 @@
-export {};
+export { linkContact } from './linkContact.js';
+export { requestCode } from './requestCode.js';
+export { verifyCode } from './verifyCode.js';

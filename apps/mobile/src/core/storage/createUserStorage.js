@@ -8,6 +8,7 @@ const KEY_PREFIX = 'user:';
  * @property {(key: string) => Promise<any>} getItem `null` for a missing or unreadable value.
  * @property {(key: string, value: unknown) => Promise<void>} setItem
  * @property {(key: string) => Promise<void>} removeItem
+ * @property {(keyPrefix: string) => Promise<string[]>} getKeys The keys that start with `keyPrefix`.
  * @property {() => void} close Ignores later writes, so that a delayed one cannot outlive sign-out.
  */
 
@@ -34,6 +35,12 @@ export function createUserStorage(userId) {
       if (!isClosed) await AsyncStorage.setItem(prefix + key, JSON.stringify(value ?? null));
     },
     removeItem: (key) => AsyncStorage.removeItem(prefix + key),
+    async getKeys(keyPrefix) {
+      const keys = await AsyncStorage.getAllKeys();
+      return keys
+        .filter((key) => key.startsWith(prefix + keyPrefix))
+        .map((key) => key.slice(prefix.length));
+    },
     close() {
       isClosed = true;
     },
