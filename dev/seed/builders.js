@@ -6,6 +6,7 @@ import {
   buildNewVacancy,
   buildNewWorkerProfile,
   CATEGORY,
+  CONSENT_VERSIONS,
   DAY_MS,
   getCity,
   getCityCenter,
@@ -15,13 +16,13 @@ import {
   RESPONSE_STATUS,
   SCHEDULE,
   VACANCY_STATUS,
+  VACANCY_TERM_DAYS,
+  VERIFICATION_KIND,
+  VERIFICATION_STATUS,
 } from '@podmoga/domain';
 
 /** The city of every document that names no other. */
 export const DEFAULT_CITY_ID = 'moscow';
-
-const CONSENT_VERSION = '1';
-const VACANCY_LIFETIME_MS = 30 * DAY_MS;
 
 function buildPin(cityId, point = getCityCenter(getCity(cityId))) {
   return buildGeoFields(point);
@@ -32,7 +33,7 @@ function buildPin(cityId, point = getCityCenter(getCity(cityId))) {
  * @returns {object} A `users` document with a name and a city, and no role.
  */
 export function buildUser({ userId, now = new Date(), ...overrides }) {
-  const consent = { termsVersion: CONSENT_VERSION, dataVersion: CONSENT_VERSION, acceptedAt: now };
+  const consent = { ...CONSENT_VERSIONS, acceptedAt: now };
   return {
     ...buildNewUser({ userId, language: LANGUAGE.RU, consent, createdAt: now }),
     displayName: 'Анна Смирнова',
@@ -103,7 +104,7 @@ export function buildVacancy({
     employerName: 'Анна Смирнова',
     firstPublishedAt: now,
     publishedAt: now,
-    expiresAt: new Date(now.getTime() + VACANCY_LIFETIME_MS),
+    expiresAt: new Date(now.getTime() + VACANCY_TERM_DAYS * DAY_MS),
   };
   return {
     ...buildNewVacancy({ employerId, cityId, updatedAt: now }),
@@ -209,6 +210,25 @@ export function buildReview({ authorId, workerId, now = new Date(), ...overrides
     wasHired: false,
     hidden: false,
     hiddenReasons: [],
+    ...overrides,
+  };
+}
+
+/**
+ * @param {{userId: string, displayName: string, birthYear?: number | null, now?: Date}} fields
+ * @returns {object} An approved `verifications` document whose images are already deleted: a
+ *   worker's passport when `birthYear` is given, and an employer's identity document otherwise.
+ */
+export function buildVerification({ birthYear = null, now = new Date(), ...overrides }) {
+  return {
+    kind: birthYear ? VERIFICATION_KIND.WORKER_PASSPORT : VERIFICATION_KIND.EMPLOYER_ID,
+    status: VERIFICATION_STATUS.VERIFIED,
+    birthYear,
+    docImageUrls: [],
+    passportMasked: birthYear ? '4567' : null,
+    reason: null,
+    submittedAt: now,
+    decidedAt: now,
     ...overrides,
   };
 }

@@ -4,6 +4,7 @@ import {
   getConversationId,
   getResponseId,
   getReviewId,
+  getVerificationId,
   MINUTE_MS,
   ROLE,
 } from '@podmoga/domain';
@@ -15,6 +16,7 @@ import {
   buildReview,
   buildUser,
   buildVacancy,
+  buildVerification,
   buildWorkerProfile,
   DEFAULT_CITY_ID,
 } from './builders.js';
@@ -42,16 +44,19 @@ export function createFactories({ db, auth, clock = Date, cityId = DEFAULT_CITY_
     return { ...fields, id };
   }
 
-  async function createUser({ id = createId(), publicUser, ...fields } = {}) {
+  function createVerification({ id, displayName }, fields) {
+    const verification = buildVerification({ userId: id, displayName, now: getNow(), ...fields });
+    return storeDocument(COLLECTION.VERIFICATIONS, getVerificationId(verification), verification);
+  }
+
+  async function createUser({ id = createId(), publicUser, verification, ...fields } = {}) {
     const now = getNow();
     const user = buildUser({ userId: id, email: `${id}@example.com`, cityId, now, ...fields });
     const claims = user.roles.includes(ROLE.MODERATOR) ? { moderator: true } : {};
-    await auth.createUser({
-      uid: id,
-      email: user.email ?? undefined,
-      phoneNumber: user.phone ?? undefined,
-    });
+    await auth.createUser({ uid: id });
     if (claims.moderator) await auth.setCustomUserClaims(id, claims);
+    // Triggers derive the badge from this document, and would otherwise remove it.
+    if (publicUser?.verified) await createVerification({ ...user, id }, verification);
     await storeDocument(COLLECTION.PUBLIC_USERS, id, buildPublicUser({ user, now, ...publicUser }));
     return { ...(await storeDocument(COLLECTION.USERS, id, user)), uid: id, claims };
   }
@@ -78,6 +83,7 @@ export function createFactories({ db, auth, clock = Date, cityId = DEFAULT_CITY_
       roles: [ROLE.WORKER],
       displayName,
       publicUser: { photoUrl, verified, lastActiveDate },
+      verification: { birthYear: profile.birthYear },
       ...fields,
     });
     return { ...user, profile: await storeDocument(COLLECTION.WORKER_PROFILES, id, profile) };
@@ -148,5 +154,6 @@ export function createFactories({ db, auth, clock = Date, cityId = DEFAULT_CITY_
     createConversation,
     createMessage,
     createReview,
+    createVerification,
   };
 }
