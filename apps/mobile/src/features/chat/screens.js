@@ -1,2 +1,4 @@
+import { ChatThreadScreen } from './screens/ChatThreadScreen.js';
+
 /** Stack screens by route name. */
-export const screens = {};
+export const screens = { ChatThread: ChatThreadScreen };

@@ -1,2 +1,8 @@
+import { InterviewInvitationScreen } from './screens/InterviewInvitationScreen.js';
+import { InterviewsScreen } from './screens/InterviewsScreen.js';
+
 /** Stack screens by route name. */
-export const screens = {};
+export const screens = {
+  InterviewInvitation: InterviewInvitationScreen,
+  Interviews: InterviewsScreen,
+};

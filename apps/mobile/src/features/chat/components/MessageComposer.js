@@ -1,0 +1,74 @@
+import { Column, IconButton, Row, Text } from '@podmoga/mobile/core/components/index.js';
+import { createStyles, useTheme } from '@podmoga/mobile/core/theme/index.js';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+import { useMessageDraft } from '../hooks/useMessageDraft.js';
+
+/**
+ * The growing message field with its send button.
+ * @param {{conversationId: string, onSend: () => void}} props
+ * @returns {import('react').ReactNode}
+ */
+export function MessageComposer({ conversationId, onSend }) {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const { text, setText, excessLength, canSend, sendDraft } = useMessageDraft(conversationId);
+
+  function sendMessage() {
+    sendDraft();
+    onSend();
+  }
+
+  return (
+    <Column gap="xs">
+      <Row align="flex-end">
+        <TextInput
+          multiline
+          rows={text ? undefined : 1}
+          aria-label={t('composer.label')}
+          placeholder={t('composer.label')}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          value={text}
+          onChangeText={setText}
+          style={[styles.input, excessLength > 0 && styles.invalid]}
+        />
+        <IconButton
+          variant="primary"
+          icon="arrow-up"
+          label={t('common:action.send')}
+          disabled={!canSend}
+          onPress={sendMessage}
+        />
+      </Row>
+      {excessLength > 0 && (
+        <Text role="alert" variant="secondary" tone="error">
+          {t('composer.tooLong', { count: excessLength })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radius, sizes, typography }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    maxHeight: 132,
+    paddingHorizontal: spacing.lg,
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+    color: colors.text,
+    fontSize: typography.body.fontSize,
+    outlineColor: colors.primary,
+  },
+  invalid: { borderColor: colors.error },
+}));

@@ -1,0 +1,43 @@
+import { INTERVIEW_DURATION_MS } from '@podmoga/domain';
+import { useAdapters } from '@podmoga/mobile/core/adapters/index.js';
+import { Button, useToast } from '@podmoga/mobile/core/components/index.js';
+import { useTranslation } from 'react-i18next';
+
+/**
+ * Opens the system's event editor, filled in with an interview.
+ * @param {{interview: {inviteAt: number, invitePlace: string}, participantName: string}} props
+ * @returns {import('react').ReactNode}
+ */
+export function AddToCalendarButton({ interview: { inviteAt, invitePlace }, participantName }) {
+  const { t } = useTranslation('interviews');
+  const { calendar, system } = useAdapters();
+  const toast = useToast();
+
+  async function createEvent() {
+    try {
+      const outcome = await calendar.createEvent({
+        title: t('calendar.eventTitle', { name: participantName }),
+        startDate: new Date(inviteAt),
+        endDate: new Date(inviteAt + INTERVIEW_DURATION_MS),
+        location: invitePlace,
+      });
+      if (outcome === 'saved') toast.show(t('calendar.saved'));
+      if (outcome === 'denied') {
+        const action = { label: t('calendar.openSettings'), onPress: system.openSettings };
+        toast.show(t('calendar.denied'), { action });
+      }
+    } catch {
+      toast.showError(t('calendar.failed'));
+    }
+  }
+
+  return (
+    <Button
+      size="small"
+      variant="tonal"
+      icon="calendar-outline"
+      label={t('calendar.add')}
+      onPress={createEvent}
+    />
+  );
+}
