@@ -14,9 +14,9 @@ import {
  */
 
 /** A circle is covered with cells of at most this share of its area. */
-const CELL_AREA_SHARE = 1 / 64;
+const CELL_AREA_SHARE = 1 / 32;
 /** Reading a gap below this share of the circle's area costs less than one more query. */
-const GAP_AREA_SHARE = 1 / 10;
+const GAP_AREA_SHARE = 1 / 6;
 
 /**
  * @param {Point} origin
@@ -38,19 +38,16 @@ export function coverCircle(origin, radiusKm) {
 /**
  * @param {KeyRange} range
  * @param {KeyRange[]} cover In key order.
- * @returns {{inside: KeyRange[], outside: KeyRange[]}} The parts of `range` by `cover`.
+ * @returns {KeyRange[]} `range` cut at every boundary of `cover`, in key order.
  */
-export function partitionRange(range, cover) {
-  const inside = cover
-    .map(({ start, end }) => ({
-      start: Math.max(start, range.start),
-      end: Math.min(end, range.end),
-    }))
-    .filter(({ start, end }) => start < end);
-  const outside = [range.start, ...inside.map(({ end }) => end)]
-    .map((start, index) => ({ start, end: inside[index]?.start ?? range.end }))
-    .filter(({ start, end }) => start < end);
-  return { inside, outside };
+export function splitRange(range, cover) {
+  const boundaries = cover
+    .flatMap(({ start, end }) => [start, end])
+    .filter((key) => key > range.start && key < range.end);
+  return [range.start, ...boundaries].map((start, index) => ({
+    start,
+    end: boundaries[index] ?? range.end,
+  }));
 }
 
 /**

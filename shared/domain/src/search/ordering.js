@@ -20,12 +20,11 @@ const compareValues = (first, second) => Number(first > second) - Number(first <
  */
 export function getListingOrder({ listingType, sort }, { hasPin }) {
   const ratingFields = sort === SEARCH_SORT.RATING ? ['ratingAvg', 'ratingCount'] : [];
-  const descendingFields = [...ratingFields, LISTING_MODEL[listingType].freshnessField];
-  const ascendingFields = hasPin ? ['lat', 'lng', 'id'] : ['id'];
-  return [
-    ...descendingFields.map((field) => [field, 'desc']),
-    ...ascendingFields.map((field) => [field, 'asc']),
-  ];
+  const sortFields = [...ratingFields, LISTING_MODEL[listingType].freshnessField];
+  const tieBreakers = hasPin
+    ? ['lat', 'lng', 'id'].map((field) => [field, 'asc'])
+    : [['id', 'desc']];
+  return [...sortFields.map((field) => [field, 'desc']), ...tieBreakers];
 }
 
 /**

@@ -1,40 +1,39 @@
-import { calculateAreaKm2, parseGeohash, WORLD_CELL } from '../../geo/cells.js';
-import { calculateRangeDistanceKm, coverCircle, partitionRange } from '../../geo/keyRanges.js';
-import { calculateListingDistanceKm } from '../matching.js';
+import { calculateAreaKm2, WORLD_CELL } from '../../geo/cells.js';
 import { compareResultDistances } from '../ordering.js';
 import { buildRangeQuery } from './listingQueries.js';
+import {
+  getRangeRemainder,
+  precedesRange,
+  sortRanges,
+  splitRangesAtCircle,
+} from './unreadRanges.js';
 
 /** @typedef {import('../ordering.js').SearchResult} SearchResult */
 
 /**
- * @typedef {object} UnreadRange
- * @property {number} start
- * @property {number} end
- * @property {number} distanceKm No listing in the range is nearer.
- * @property {string} [afterId] The last listing already read at the key `start`.
- */
-
-/**
  * Reads geohash ranges outwards from the origin. A match is final once no unread range is nearer.
- * The constants below decide only the cost of a search, never its results.
  * @typedef {object} DistanceScan
  * @property {'distance'} kind
- * @property {UnreadRange[]} unreadRanges Nearest first.
+ * @property {import('./unreadRanges.js').UnreadRange[]} unreadRanges Nearest first.
  * @property {SearchResult[]} candidates Matches that are not final yet, nearest first.
- * @property {number} density Estimated listings per square kilometre.
+ * @property {number} density Listings per square kilometre in the last round.
  */
 
-const T = globalThis.T ?? {};
-const INITIAL_DENSITY = T.d ?? 20;
-const AREA_MARGIN = T.a ?? 1.3;
-const LIMIT_MARGIN = T.l ?? 2.5;
-const MIN_LIMIT = T.m ?? 6;
-const MIN_RADIUS_KM = 0.05;
+// These constants decide the cost of a search, never its results.
+const INITIAL_DENSITY = 30;
+/** A round aims at this many times the expected listings, to finish the page more often. */
+const AREA_MARGIN = 1.3;
+/** The limits of a round add up to this many times the expected listings, plus their minimums. */
+const LIMIT_MARGIN = 2.5;
+const MIN_LIMIT = 6;
+/** An empty area counts as this many listings, which bounds the growth of the next circle. */
+const EMPTY_AREA_LISTING_COUNT = 0.5;
+const MIN_RING_WIDTH_KM = 0.03;
 /** Beyond this radius a whole-city search queries every unread range at once. */
 const CITY_RADIUS_KM = 40;
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
-const countKeys = (ranges) => sum(ranges.map(({ start, end }) => end - start));
+const sumValues = (values) => values.reduce((total, value) => total + value, 0);
+const countKeys = (ranges) => sumValues(ranges.map(({ start, end }) => end - start));
 
 /** @returns {DistanceScan} */
 export function createDistanceScan() {
@@ -52,53 +51,45 @@ export function getSearchedRadiusKm(scan) {
 
 /** The radius that is expected, or known from the candidates, to hold the missing results. */
 function chooseRadiusKm(scan, { criteria, missingCount, expectedListingCount, readBudget }) {
+  const searchedKm = getSearchedRadiusKm(scan);
   const listingCount = Math.min(expectedListingCount * AREA_MARGIN, readBudget / LIMIT_MARGIN);
-  const ringAreaKm2 = listingCount / scan.density;
-  const expectedKm = Math.sqrt(getSearchedRadiusKm(scan) ** 2 + ringAreaKm2 / Math.PI);
+  const expectedKm = Math.sqrt(searchedKm ** 2 + listingCount / scan.density / Math.PI);
   const radiusKm = Math.min(
     expectedKm > CITY_RADIUS_KM ? Infinity : expectedKm,
     scan.candidates[missingCount - 1]?.distanceKm ?? Infinity,
     criteria.radiusKm ?? Infinity,
   );
-  return Math.max(radiusKm, MIN_RADIUS_KM);
+  return Math.max(radiusKm, searchedKm + MIN_RING_WIDTH_KM);
 }
 
-/** Divides the unread ranges into those that this round reads and those that it leaves. */
-function selectRanges(unreadRanges, origin, radiusKm) {
-  const cover = coverCircle(origin, radiusKm);
-  const parts = unreadRanges.flatMap((range) => {
-    const { inside, outside } = partitionRange(range, cover);
-    if (inside.length === 0 || outside.length === 0)
-      return [{ range, isInside: inside.length > 0 }];
-    return [...inside, ...outside].map((part) => ({
-      range: {
-        ...(part.start === range.start && range),
-        ...part,
-        distanceKm: calculateRangeDistanceKm(origin, part),
-      },
-      isInside: inside.includes(part),
-    }));
+/** Shares a round's reads among its ranges: half by area, and half equally for dense spots. */
+function assignLimits(ranges, { expectedListingCount, readBudget }) {
+  const sharedCount = Math.min(
+    expectedListingCount * LIMIT_MARGIN,
+    readBudget - ranges.length * MIN_LIMIT,
+  );
+  const keyCount = countKeys(ranges);
+  return ranges.map((range) => {
+    const share = (countKeys([range]) / keyCount + 1 / ranges.length) / 2;
+    return { ...range, limit: MIN_LIMIT + Math.floor(sharedCount * share) };
   });
-  const isSelected = ({ range, isInside }) => isInside && range.distanceKm <= radiusKm;
-  return {
-    selected: parts.filter(isSelected).map(({ range }) => range),
-    skipped: parts.filter((part) => !isSelected(part)).map(({ range }) => range),
-  };
 }
 
-function getRemainder(range, listings, origin) {
-  if (listings.length < range.limit) return [];
-  const last = listings.at(-1);
-  const start = parseGeohash(last.geohash);
-  const withDistance = (part) => ({ ...part, distanceKm: calculateRangeDistanceKm(origin, part) });
-  if (listings[0].geohash !== last.geohash) {
-    return [withDistance({ start, end: range.end, afterId: last.id })];
-  }
-  const distanceKm = calculateListingDistanceKm(last, origin);
-  return [
-    { start, end: start + 1, afterId: last.id, distanceKm, isPoint: true },
-    withDistance({ start: start + 1, end: range.end }),
-  ];
+async function readRange(range, { criteria, runQuery }) {
+  const { listings, matches } = await runQuery(buildRangeQuery(criteria, range));
+  const remainder =
+    listings.length < range.limit ? [] : getRangeRemainder(range, listings, criteria.origin);
+  const keyCount = countKeys([range]) - countKeys(remainder);
+  return { matches, remainder, keyCount, listingCount: listings.length };
+}
+
+function estimateDensity(batches, origin) {
+  const listingCount = sumValues(batches.map((batch) => batch.listingCount));
+  const keyCount = sumValues(batches.map((batch) => batch.keyCount));
+  const areaKm2 = calculateAreaKm2(Math.max(1, keyCount), origin.lat);
+  return (
+    (listingCount + EMPTY_AREA_LISTING_COUNT) / Math.min(areaKm2, Math.PI * CITY_RADIUS_KM ** 2)
+  );
 }
 
 /**
@@ -108,54 +99,30 @@ function getRemainder(range, listings, origin) {
  * @returns {Promise<{scan: DistanceScan | null, results: SearchResult[]}>} `scan` is `null` at the end.
  */
 export async function advanceDistanceScan(scan, round) {
-  const { criteria, readBudget } = round;
-  const { origin } = criteria;
+  const { origin, radiusKm: maxRadiusKm } = round.criteria;
   const radiusKm = chooseRadiusKm(scan, round);
-  const { selected, skipped } = selectRanges(scan.unreadRanges, origin, radiusKm);
-  selected.sort((a, b) => a.distanceKm - b.distanceKm);
-  skipped.push(...selected.splice(Math.floor(readBudget / MIN_LIMIT)));
-  const spare = Math.min(
-    round.expectedListingCount * LIMIT_MARGIN,
-    readBudget - selected.length * MIN_LIMIT,
-  );
-  const keyCount = countKeys(selected);
-  const ranges = selected.map((range) => ({
-    ...range,
-    limit:
-      MIN_LIMIT +
-      Math.floor(
-        spare * (radiusKm === Infinity ? 1 / selected.length : countKeys([range]) / keyCount),
-      ),
-  }));
+  const ranges = splitRangesAtCircle(scan.unreadRanges, origin, radiusKm);
+  const selectedRanges = ranges
+    .filter(({ distanceKm }) => distanceKm <= radiusKm)
+    .slice(0, Math.floor(round.readBudget / MIN_LIMIT));
   const batches = await Promise.all(
-    ranges.map((range) => round.runQuery(buildRangeQuery(criteria, range))),
+    assignLimits(selectedRanges, round).map((range) => readRange(range, round)),
   );
-  const remainders = ranges.flatMap((range, index) =>
-    getRemainder(range, batches[index].listings, origin),
-  );
-  const unreadRanges = [...skipped, ...remainders]
-    .filter(({ distanceKm }) => distanceKm <= (criteria.radiusKm ?? Infinity))
-    .sort((first, second) => first.distanceKm - second.distanceKm);
-  const matches = [...scan.candidates, ...batches.flatMap((batch) => batch.matches)].sort(
-    compareResultDistances,
-  );
+
+  const unreadRanges = sortRanges([
+    ...ranges.slice(selectedRanges.length),
+    ...batches.flatMap((batch) => batch.remainder),
+  ]).filter(({ distanceKm }) => distanceKm <= (maxRadiusKm ?? Infinity));
+  const matches = [...scan.candidates, ...batches.flatMap((batch) => batch.matches)];
+  matches.sort(compareResultDistances);
   if (unreadRanges.length === 0) return { scan: null, results: matches };
 
-  const isFinal = ({ distanceKm, listing }) =>
-    unreadRanges.every(
-      (range) =>
-        distanceKm < range.distanceKm ||
-        (range.isPoint && distanceKm === range.distanceKm && listing.id <= range.afterId),
-    );
-  const areaKm2 = Math.min(
-    calculateAreaKm2(keyCount - countKeys(remainders), origin.lat),
-    Math.PI * CITY_RADIUS_KM ** 2,
+  const results = matches.filter((match) =>
+    unreadRanges.every((range) => precedesRange(match, range)),
   );
-  const count = sum(batches.map(({ listings }) => listings.length));
-  const w = T.w ?? 0.5;
-  const density = (count + w) / (areaKm2 + w / scan.density / (T.k ?? 10));
+  const candidates = matches.slice(results.length);
   return {
-    scan: { ...scan, unreadRanges, density, candidates: matches.filter((m) => !isFinal(m)) },
-    results: matches.filter(isFinal),
+    scan: { ...scan, unreadRanges, candidates, density: estimateDensity(batches, origin) },
+    results,
   };
 }

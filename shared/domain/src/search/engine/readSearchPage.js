@@ -58,6 +58,8 @@ export const SEARCH_MAP_RESULT_LIMIT = 300;
 export const SEARCH_READ_BUDGET = 1000;
 
 const MIN_ROUND_BUDGET = 20;
+/** Read ahead, so that the last missing result does not take several round trips. */
+const SPARE_RESULT_COUNT = 2;
 /** Assumed matches before the first read, so that a few misses do not inflate the next limit. */
 const PRIOR_MATCH_COUNT = 5;
 
@@ -111,7 +113,7 @@ export async function readSearchPage(
     const outcome = await ADVANCE_SCAN[scan.kind](scan, {
       criteria,
       missingCount,
-      expectedListingCount: (missingCount + 2) / matchRate,
+      expectedListingCount: (missingCount + SPARE_RESULT_COUNT) / matchRate,
       readBudget: remainingBudget,
       runQuery,
     });
