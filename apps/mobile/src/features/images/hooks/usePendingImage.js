@@ -22,7 +22,7 @@ export function usePendingImage(fieldId, onPick) {
 
   useEffect(() => {
     async function restorePendingImage() {
-      const request = await storage.getJson(STORAGE_KEY);
+      const request = await storage.getItem(STORAGE_KEY);
       if (request?.fieldId !== fieldId) return;
       await storage.removeItem(STORAGE_KEY);
       const image = await imagePicker.getPendingImage();
@@ -32,7 +32,7 @@ export function usePendingImage(fieldId, onPick) {
   }, [storage, imagePicker, fieldId]);
 
   return async function runPicker(openPicker) {
-    await storage.setJson(STORAGE_KEY, { fieldId, screen: route.name, params: route.params });
+    await storage.setItem(STORAGE_KEY, { fieldId, screen: route.name, params: route.params });
     try {
       return await openPicker();
     } finally {
@@ -51,7 +51,7 @@ export function useReopenPickerScreen() {
 
   useEffect(() => {
     async function reopenScreen() {
-      const request = await storage.getJson(STORAGE_KEY);
+      const request = await storage.getItem(STORAGE_KEY);
       if (request) navigation.navigate(request.screen, request.params);
     }
     reopenScreen();

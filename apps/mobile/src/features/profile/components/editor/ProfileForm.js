@@ -1,0 +1,104 @@
+import { buildProfileFields } from '@podmoga/domain';
+import {
+  Banner,
+  Button,
+  Row,
+  Screen,
+  Sheet,
+  useDisclosure,
+} from '@podmoga/mobile/core/components/index.js';
+import { Form } from '@podmoga/mobile/core/forms/index.js';
+import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
+import { useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useProfileActions } from '../../hooks/useProfileActions.js';
+import { useProfileForm } from '../../hooks/useProfileForm.js';
+import { CompletenessMeter } from '../CompletenessMeter.js';
+import { WorkerDetails } from '../WorkerDetails.js';
+import { AvailabilityCard } from './AvailabilityCard.js';
+import { ExperienceCard, ExtrasCard } from './BackgroundCards.js';
+import { CertificatesCard } from './CertificatesCard.js';
+import { HomeCard } from './HomeCard.js';
+import { IdentityCard } from './IdentityCard.js';
+import { ServicesCard } from './ServicesCard.js';
+
+function FormCompleteness({ photoUrl }) {
+  const { setFocus } = useFormContext();
+  const { point, address, ...values } = useWatch();
+  return (
+    <CompletenessMeter
+      profile={{ ...values, photoUrl, lat: point?.lat, hasAddress: address.trim() !== '' }}
+      onPressStep={(field) => setFocus(field === 'location' ? 'point' : field)}
+    />
+  );
+}
+
+function FormActions({ isPublished, actions: { save, publish, unpublish, isSaving } }) {
+  const { t } = useTranslation('profile');
+  const isOnline = useIsOnline();
+  const saveAction = { label: t('common:action.save'), onPress: save };
+  const [secondaryAction, primaryAction] = isPublished
+    ? [{ label: t('editor.unpublish'), onPress: unpublish }, saveAction]
+    : [saveAction, { label: t('common:action.publish'), onPress: publish }];
+  return (
+    <Row align="stretch">
+      <Button flex variant="tonal" disabled={!isOnline || isSaving} {...secondaryAction} />
+      <Button flex disabled={!isOnline || isSaving} {...primaryAction} />
+    </Row>
+  );
+}
+
+/**
+ * The profile editor over loaded data. What publishing requires comes first.
+ * @param {{profile: import('@podmoga/domain').WorkerProfile, address: string}} props
+ * @returns {import('react').ReactNode}
+ */
+export function ProfileForm({ profile, address }) {
+  const { t } = useTranslation('profile');
+  const profileForm = useProfileForm(profile, address);
+  const { form, isDraftRestored } = profileForm;
+  const actions = useProfileActions(profile, profileForm);
+  const previewSheet = useDisclosure();
+  const [previewedWorker, setPreviewedWorker] = useState(null);
+
+  function openPreview() {
+    return profileForm.submitForm({ published: false }, (values) => {
+      const { displayName } = values;
+      setPreviewedWorker({ ...profile, ...buildProfileFields(values), displayName });
+      previewSheet.open();
+    });
+  }
+
+  return (
+    <Form form={form}>
+      <Screen
+        scroll
+        title={t('title')}
+        actions={<Button variant="text" size="small" label={t('preview')} onPress={openPreview} />}
+        footer={<FormActions isPublished={profile.published} actions={actions} />}
+      >
+        {isDraftRestored && (
+          <Banner
+            icon="time-outline"
+            message={t('editor.draftRestored')}
+            action={{ label: t('editor.discardDraft'), onPress: actions.discardDraft }}
+          />
+        )}
+        <FormCompleteness photoUrl={profile.photoUrl} />
+        <IdentityCard photoUrl={profile.photoUrl} />
+        <ServicesCard />
+        <HomeCard />
+        {!profile.published && <Banner icon="checkmark-done" message={t('editor.essentials')} />}
+        <AvailabilityCard />
+        <ExperienceCard />
+        <ExtrasCard />
+        <CertificatesCard workerId={profile.id} />
+      </Screen>
+      <Sheet fullHeight title={t('editor.previewTitle')} {...previewSheet.sheetProps}>
+        <WorkerDetails worker={previewedWorker} />
+      </Sheet>
+    </Form>
+  );
+}
