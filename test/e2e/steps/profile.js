@@ -1,0 +1,59 @@
+import { expect } from '@playwright/test';
+
+/** @typedef {import('@playwright/test').Page} Page */
+
+/**
+ * Opens the profile editor from the My items tab.
+ * @param {Page} page
+ * @returns {Promise<void>}
+ */
+export async function openProfileEditor(page) {
+  await page.getByRole('tab', { name: 'Моё' }).click();
+  await page.getByRole('button', { name: /^(Заполнить|Открыть|Изменить) анкету$/ }).click();
+  await expect(page.getByRole('heading', { name: 'Анкета', exact: true })).toBeVisible();
+}
+
+/**
+ * Takes the profile photo with the fake camera and waits for its upload.
+ * @param {Page} page
+ * @returns {Promise<void>}
+ */
+export async function takeProfilePhoto(page) {
+  await page.getByRole('button', { name: 'Добавить фото' }).click();
+  await page.getByRole('button', { name: 'Сделать фото' }).click();
+  await expect(page.getByRole('button', { name: 'Заменить фото' })).toBeEnabled();
+}
+
+/**
+ * Sets the pin of the open editor to the device's position.
+ * @param {Page} page
+ * @returns {Promise<void>}
+ */
+export async function choosePinAtDevice(page) {
+  await page.getByRole('button', { name: 'Отметить на карте' }).click();
+  await page.getByRole('button', { name: 'Я сейчас здесь' }).click();
+  await page.getByRole('button', { name: 'Выбрать это место' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/**
+ * Fills the open, empty profile editor and publishes it.
+ * @param {Page} page
+ * @param {{category?: string, birthYear?: string, hourlyRate?: string, address?: string}} [fields]
+ *   `category` is a chip's label. With `address`, no pin is set.
+ * @returns {Promise<void>}
+ */
+export async function publishProfile(
+  page,
+  { category = 'Няня', birthYear = '1985', hourlyRate = '500', address } = {},
+) {
+  await takeProfilePhoto(page);
+  await page.getByRole('textbox', { name: 'Год рождения' }).fill(birthYear);
+  await page.getByRole('checkbox', { name: category, exact: true }).click();
+  await page.getByRole('textbox', { name: 'Ставка в час' }).fill(hourlyRate);
+  await (address
+    ? page.getByRole('textbox', { name: 'Адрес' }).fill(address)
+    : choosePinAtDevice(page));
+  await page.getByRole('button', { name: 'Опубликовать' }).click();
+  await expect(page.getByText('Анкета опубликована')).toBeVisible();
+}
