@@ -11,6 +11,11 @@ import { toHttpsError } from './toHttpsError.js';
 const DEFAULT_MAX_PAYLOAD_LENGTH = 16_000;
 const JOB_TIMEOUT_SECONDS = 540;
 
+// A caller can prepend any address to X-Forwarded-For; Google's front end appends the real one.
+function getCallerIp({ ips, ip }) {
+  return ips?.at(-1) ?? ip;
+}
+
 async function parseInput(data, { schema, maxPayloadLength }) {
   if (JSON.stringify(data ?? null).length > maxPayloadLength) {
     throw new DomainError(ERROR_CODE.PAYLOAD_TOO_LARGE);
@@ -47,7 +52,9 @@ export function defineCallable({
       try {
         const user = allowGuest ? null : await authorizeCaller(context, request.auth, role);
         const input = await parseInput(request.data, { schema, maxPayloadLength });
-        return (await handler(context, { input, user, ip: request.rawRequest.ip })) ?? null;
+        return (
+          (await handler(context, { input, user, ip: getCallerIp(request.rawRequest) })) ?? null
+        );
       } catch (error) {
         throw toHttpsError(error);
       }
