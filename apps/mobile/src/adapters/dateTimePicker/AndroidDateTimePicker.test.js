@@ -3,8 +3,11 @@ import { render, screen } from '@testing-library/react-native';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker.js';
 
-const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
-const dismissDialog = jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+const { open: openDialog, dismiss: dismissDialog } = DateTimePickerAndroid;
 
 function createPicker(props) {
   return <AndroidDateTimePicker mode="time" value="18:30" {...props} />;
