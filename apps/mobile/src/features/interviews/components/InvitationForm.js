@@ -18,7 +18,12 @@ import {
   useToast,
 } from '@podmoga/mobile/core/components/index.js';
 import { useFormat } from '@podmoga/mobile/core/format/index.js';
-import { Form, FormTextField, useFormDraft } from '@podmoga/mobile/core/forms/index.js';
+import {
+  Form,
+  FormDateField,
+  FormTextField,
+  useFormDraft,
+} from '@podmoga/mobile/core/forms/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { ParticipantName } from '@podmoga/mobile/features/chat/components/ParticipantName.js';
@@ -27,9 +32,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../hooks/useCurrentTime.js';
 import { useSendInvitation } from '../hooks/useSendInvitation.js';
-import { FormDateTimeField } from './FormDateTimeField.js';
-
-const INITIAL_TIME = '12:00';
 
 /**
  * The date, time and place of an interview, in the time of `city`.
@@ -43,7 +45,7 @@ export function InvitationForm({ workerId, vacancyId, city, onSent }) {
   const isOnline = useIsOnline();
   const nowMs = useCurrentTime();
   const { userId } = useSession();
-  const { formatCalendarDate, formatCityName } = useFormat();
+  const { formatCityName } = useFormat();
   const worker = useParticipant({ employerId: userId, workerId });
   const sendInvitation = useSendInvitation({ workerId, vacancyId, cityId: city.id });
   const form = useForm({
@@ -87,23 +89,17 @@ export function InvitationForm({ workerId, vacancyId, city, onSent }) {
           </Column>
         </Row>
         <Card>
-          <FormDateTimeField
+          <FormDateField
             name="date"
-            mode="date"
-            icon="calendar-outline"
             label={t('form.date')}
-            initialValue={getCityDate(city, nowMs + DAY_MS)}
             min={getCityDate(city, nowMs)}
             max={getCityDate(city, nowMs + INVITATION_MAX_LEAD_MS - DAY_MS)}
-            formatValue={formatCalendarDate}
           />
-          <FormDateTimeField
+          <FormDateField
             name="time"
             mode="time"
-            icon="time-outline"
             label={t('form.time')}
             hint={t('localTime', { city: formatCityName(city) })}
-            initialValue={INITIAL_TIME}
           />
           <FormTextField
             name="place"
