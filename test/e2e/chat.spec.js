@@ -113,7 +113,7 @@ test.describe('in a conversation', () => {
 
       await employerPage.getByRole('button', { name: 'Отменить встречу' }).click();
       await employerPage
-        .getByRole('alertdialog')
+        .getByRole('dialog')
         .getByRole('button', { name: 'Отменить встречу' })
         .click();
       await expect(workerPage.getByText(PLACE)).toBeHidden();
