@@ -1,6 +1,22 @@
 import { expect } from '@playwright/test';
+import { buildNewWorkerProfile } from '@podmoga/domain';
 
 /** @typedef {import('@playwright/test').Page} Page */
+
+/**
+ * Stores a worker whose profile is as empty as right after the role choice.
+ * @param {object} factories
+ * @param {{displayName?: string}} [fields]
+ * @returns {Promise<object>}
+ */
+export function createNewWorker(factories, { displayName = 'Галина' } = {}) {
+  // The factory supplies the owner, the city and the time.
+  const { userId, cityId, currency, updatedAt, ...profile } = buildNewWorkerProfile({
+    displayName,
+    cityId: 'moscow',
+  });
+  return factories.createWorker({ displayName, profile });
+}
 
 /**
  * Opens the profile editor from the My items tab.

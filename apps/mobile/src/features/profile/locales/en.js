@@ -67,8 +67,6 @@ export const en = {
     availability: 'Job search',
     availableFrom: 'I can start',
     availableNow: 'Right away',
-    availableFromDate: 'From {{date}}',
-    clearAvailableFrom: 'I can start right away',
     schedules: 'Schedule',
     experienceYears: 'Years of experience',
     about: 'About',

@@ -73,8 +73,6 @@ export const ru = {
     availability: 'Поиск работы',
     availableFrom: 'Могу начать',
     availableNow: 'Сразу',
-    availableFromDate: 'С {{date}}',
-    clearAvailableFrom: 'Могу начать сразу',
     schedules: 'График',
     experienceYears: 'Опыт работы, лет',
     about: 'О себе',
