@@ -1,1 +1,3 @@
-export {};
+export * from './maskDocumentNumber.js';
+export * from './verificationSchemas.js';
+export * from './verifications.js';

@@ -1,1 +1,5 @@
-export {};
+export { createReport } from './createReport.js';
+export { resolveReport } from './resolveReport.js';
+export { resumeUserBlock } from './resumeUserBlock.js';
+export { setModeratorRole } from './setModeratorRole.js';
+export { setUserBlocked } from './setUserBlocked.js';
