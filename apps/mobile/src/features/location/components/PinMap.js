@@ -11,9 +11,10 @@ const PIN_SIZE = 44;
  * @param {object} props
  * @param {boolean} [props.hasPin]
  * @param {import('react').ReactNode} props.fallback Covers a map that crashed or has not loaded in time.
+ * @param {import('react').ReactNode} [props.children] Controls over a working map.
  * @returns {import('react').ReactNode}
  */
-export function PinMap({ hasPin = true, fallback, ...mapProps }) {
+export function PinMap({ hasPin = true, fallback, children, ...mapProps }) {
   const { MapView } = useAdapters();
   const [isLoaded, setIsLoaded] = useState(false);
   const [isTimedOut, setIsTimedOut] = useState(false);
@@ -32,7 +33,11 @@ export function PinMap({ hasPin = true, fallback, ...mapProps }) {
             <Icon name="location" size={PIN_SIZE} tone="primary" style={styles.pin} />
           </View>
         )}
-        {isTimedOut && !isLoaded && <View style={StyleSheet.absoluteFill}>{fallback}</View>}
+        {isTimedOut && !isLoaded ? (
+          <View style={StyleSheet.absoluteFill}>{fallback}</View>
+        ) : (
+          children
+        )}
       </ErrorBoundary>
     </View>
   );

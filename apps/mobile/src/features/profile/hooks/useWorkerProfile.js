@@ -30,14 +30,16 @@ export function useWorkerProfile(workerId) {
 
 /**
  * The signed-in worker's profile, kept current and available offline.
+ * @param {{enabled?: boolean}} [options]
  * @returns {import('@tanstack/react-query').UseQueryResult}
  */
-export function useMyProfile() {
+export function useMyProfile({ enabled = true } = {}) {
   const firebase = useFirebase();
   const { userId } = useSession();
   return useLiveQuery({
     queryKey: ['workerProfile', userId, 'live'],
     subscribe: (onData, onError) => subscribeToProfile(firebase, userId, onData, onError),
+    enabled,
     meta: { persist: true },
   });
 }

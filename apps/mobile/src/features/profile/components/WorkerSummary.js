@@ -1,0 +1,82 @@
+import { BUDGET_UNIT } from '@podmoga/domain';
+import {
+  Avatar,
+  Column,
+  Icon,
+  Row,
+  Text,
+  VerifiedBadge,
+} from '@podmoga/mobile/core/components/index.js';
+import { useImageUrl } from '@podmoga/mobile/core/firebase/hooks.js';
+import { useFormat } from '@podmoga/mobile/core/format/index.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useWorkerLabels } from '../hooks/useWorkerLabels.js';
+
+function RatingSummary({ worker: { ratingAvg, ratingCount } }) {
+  const { t } = useTranslation('profile');
+  const { formatRating } = useFormat();
+  return (
+    <Row gap="xs">
+      {ratingCount > 0 && (
+        <>
+          <Icon name="star" size={14} tone="star" />
+          <Text variant="label" bold>
+            {formatRating(ratingAvg)}
+          </Text>
+        </>
+      )}
+      <Text variant="secondary" tone="secondary">
+        {ratingCount > 0 ? t('reviewCount', { count: ratingCount }) : t('noReviews')}
+      </Text>
+    </Row>
+  );
+}
+
+/**
+ * The top of a card: a worker's photo, name, categories, rating and rate.
+ * @param {{worker: import('@podmoga/domain').WorkerProfile}} props
+ * @returns {import('react').ReactNode}
+ */
+export function WorkerSummary({ worker }) {
+  const { t } = useTranslation('profile');
+  const { formatPay } = useFormat();
+  const getImageUrl = useImageUrl();
+  const labels = useWorkerLabels(worker);
+  const experience = labels.experience && t('experienceOf', { years: labels.experience });
+  return (
+    <Row gap="md" align="flex-start">
+      <Avatar
+        uri={getImageUrl(worker.photoUrl, { thumbnail: true })}
+        name={worker.displayName}
+        size={72}
+      />
+      <Column gap="xs" flex>
+        <Row gap="xs" style={styles.name}>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {labels.nameWithAge}
+          </Text>
+          {worker.verified && <VerifiedBadge />}
+        </Row>
+        <Text variant="secondary" tone="secondary" numberOfLines={2}>
+          {[labels.categories, experience].filter(Boolean).join(' · ')}
+        </Text>
+        <Row wrap justify="space-between" style={styles.figures}>
+          <RatingSummary worker={worker} />
+          {worker.hourlyRate !== null && (
+            <Text variant="bodyStrong" bold>
+              {formatPay(worker.hourlyRate, worker.currency, BUDGET_UNIT.HOUR, 'short')}
+            </Text>
+          )}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Leaves room for the heart in the card's corner.
+  name: { paddingRight: 32 },
+  figures: { rowGap: 0 },
+});
