@@ -23,6 +23,8 @@ export const VALIDATION_CODE = {
   DATE_INVALID: 'date_invalid',
   TIME_IN_PAST: 'time_in_past',
   CONTACT_INVALID: 'contact_invalid',
+  PHONE_INVALID: 'phone_invalid',
+  EMAIL_INVALID: 'email_invalid',
   CODE_INVALID: 'code_invalid',
   CONSENT_REQUIRED: 'consent_required',
   PHOTO_REQUIRED: 'photo_required',
