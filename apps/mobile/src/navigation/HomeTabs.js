@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, Icon, Text } from '../core/components/index.js';
 import { createStyles, useTheme } from '../core/theme/index.js';
+import { useRecordActivity } from '../features/account/hooks/useRecordActivity.js';
 import { AccountScreen } from '../features/account/screens/AccountScreen.js';
 import { useUnreadConversationCount } from '../features/chat/hooks/useUnreadConversationCount.js';
 import { ConversationsScreen } from '../features/chat/screens/ConversationsScreen.js';
+import { useReopenPickerScreen } from '../features/images/hooks/usePendingImage.js';
 import { MapScreen } from '../features/map/screens/MapScreen.js';
 import { SearchScreen } from '../features/search/screens/SearchScreen.js';
 import { MyItemsScreen } from '../features/vacancies/screens/MyItemsScreen.js';
@@ -27,7 +29,7 @@ function TabIcon({ icon, badgeCount, focused, color }) {
   return (
     <>
       <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
-      <CountBadge count={badgeCount} tone="error" style={styles.badge} />
+      <CountBadge count={badgeCount} maxCount={9} tone="error" style={styles.badge} />
     </>
   );
 }
@@ -55,6 +57,8 @@ export function HomeTabs() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadConversationCount();
+  useRecordActivity();
+  useReopenPickerScreen();
 
   function getTabOptions({ name, icon }) {
     const title = t(`tab.${name}`);

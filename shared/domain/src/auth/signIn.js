@@ -16,6 +16,11 @@ export const SIGN_IN_CODE = {
 /** Versions of the terms and of the data consent. Change one together with its text. */
 export const CONSENT_VERSIONS = { termsVersion: '2027-01-11', dataVersion: '2027-01-11' };
 
+const VALIDATION_CODE_BY_CONTACT_KIND = {
+  phone: VALIDATION_CODE.PHONE_INVALID,
+  email: VALIDATION_CODE.EMAIL_INVALID,
+};
+
 const CODE_PATTERN = /(?:^|\D)(\d(?:[\s-]?\d){5})(?!\d)/;
 
 /**
@@ -32,12 +37,6 @@ const contactSchema = string()
   .trim()
   .required(VALIDATION_CODE.REQUIRED);
 
-const validContactSchema = contactSchema.test(
-  'contact',
-  VALIDATION_CODE.CONTACT_INVALID,
-  (value) => !value || normalizeContact(value) !== null,
-);
-
 const codeSchema = string()
   .typeError(VALIDATION_CODE.CODE_INVALID)
   .transform((value) => (typeof value === 'string' ? (parseSignInCode(value) ?? '') : value))
@@ -49,11 +48,24 @@ const versionSchema = string()
   .required()
   .matches(/^\d{4}-\d{2}-\d{2}$/);
 
-/** A form that asks for a phone number or an e-mail address. */
-export const contactFormSchema = object({ phoneOrEmail: validContactSchema });
+/**
+ * A form that asks for a contact in its `phoneOrEmail` field.
+ * @param {string} [kind] The only `CONTACT_KIND` to accept.
+ * @returns {import('yup').ObjectSchema}
+ */
+export function createContactFormSchema(kind) {
+  function isAccepted(text) {
+    const contact = normalizeContact(text);
+    return contact !== null && (!kind || contact.kind === kind);
+  }
+  const message = VALIDATION_CODE_BY_CONTACT_KIND[kind] ?? VALIDATION_CODE.CONTACT_INVALID;
+  return object({
+    phoneOrEmail: contactSchema.test('contact', message, (text) => !text || isAccepted(text)),
+  });
+}
 
 /** The Welcome form. */
-export const signInFormSchema = contactFormSchema.shape({
+export const signInFormSchema = createContactFormSchema().shape({
   acceptsTerms: acceptanceSchema,
   acceptsDataProcessing: acceptanceSchema,
 });

@@ -4,14 +4,19 @@ import { withTimeout } from '../firebase/index.js';
 
 /** @typedef {(onData: (data: any) => void, onError: (error: Error) => void) => () => void} Subscribe */
 
-async function readFirstValue(subscribe, signal) {
+async function readCurrentValue(subscribe, signal) {
   let unsubscribe;
+  let latestValue;
   const firstValue = new Promise((resolve, reject) => {
     signal.addEventListener('abort', () => reject(new Error('The live query was cancelled')));
-    unsubscribe = subscribe(resolve, reject);
+    unsubscribe = subscribe((value) => {
+      latestValue = value;
+      resolve();
+    }, reject);
   });
   try {
-    return await withTimeout(firstValue);
+    await withTimeout(firstValue);
+    return latestValue;
   } finally {
     unsubscribe?.();
   }
@@ -41,7 +46,7 @@ export function useLiveQuery({ queryKey, subscribe, enabled = true, ...options }
     ...options,
     queryKey,
     enabled,
-    queryFn: ({ signal }) => readFirstValue(subscribe, signal),
+    queryFn: ({ signal }) => readCurrentValue(subscribe, signal),
     staleTime: Infinity,
   });
 }

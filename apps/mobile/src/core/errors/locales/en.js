@@ -94,6 +94,8 @@ export const en = {
     time_in_past: 'This time has passed. Choose a later one',
     contact_invalid:
       'Enter one number, such as +7 916 123-45-67, or one e-mail, such as name@example.com',
+    phone_invalid: 'Enter the whole number, such as +7 916 123-45-67',
+    email_invalid: 'Enter one address, such as name@example.com',
     code_invalid: 'Enter the 6 digits from the message',
     consent_required: 'Tick this to continue',
     photo_required: 'Add a photo to publish your profile',

@@ -1,0 +1,87 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { createContactFormSchema, formatContact, normalizeContact } from '@podmoga/domain';
+import { Banner, Screen, Text, useToast } from '@podmoga/mobile/core/components/index.js';
+import { Form, FormTextField } from '@podmoga/mobile/core/forms/index.js';
+import { useSession } from '@podmoga/mobile/core/session/index.js';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AuthErrorBanner } from '../components/AuthErrorBanner.js';
+import { CodeConfirmation } from '../components/CodeConfirmation.js';
+import { RequestCodeButton } from '../components/RequestCodeButton.js';
+import { useLinkContact, useRequestCode } from '../hooks/useCodeMutations.js';
+
+const INPUT_MODE_BY_CONTACT_KIND = { phone: 'tel', email: 'email' };
+
+function ContactStep({ kind, form, onRequested }) {
+  const { t } = useTranslation('auth');
+  const currentValue = useSession().user[kind];
+  const request = useRequestCode();
+  const submitForm = form.handleSubmit(({ phoneOrEmail }) =>
+    request.mutate(normalizeContact(phoneOrEmail), { onSuccess: onRequested }),
+  );
+
+  return (
+    <Form form={form}>
+      <Screen
+        scroll
+        title={t(`link.${kind}.title`)}
+        footer={<RequestCodeButton request={request} onPress={submitForm} />}
+      >
+        <Text tone="secondary">{t(`link.${kind}.description`)}</Text>
+        <FormTextField
+          name="phoneOrEmail"
+          label={t(`link.${kind}.label`)}
+          placeholder={t(`contactExample.${kind}`)}
+          inputMode={INPUT_MODE_BY_CONTACT_KIND[kind]}
+          autoComplete={INPUT_MODE_BY_CONTACT_KIND[kind]}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+        />
+        {currentValue ? (
+          <Banner
+            message={t('link.replaces', { contact: formatContact({ kind, value: currentValue }) })}
+          />
+        ) : null}
+        <AuthErrorBanner error={request.error} />
+      </Screen>
+    </Form>
+  );
+}
+
+function CodeStep({ codeRequest, onLinked, ...props }) {
+  const link = useLinkContact(codeRequest.contact, onLinked);
+  return <CodeConfirmation codeRequest={codeRequest} redemption={link} {...props} />;
+}
+
+/**
+ * Adds or replaces the account's phone number or e-mail address, confirmed by a code.
+ * @param {{navigation: object, route: {params: {kind: 'phone' | 'email'}}}} props
+ * @returns {import('react').ReactElement}
+ */
+export function LinkContactScreen({ navigation, route }) {
+  const { kind } = route.params;
+  const { t } = useTranslation('auth');
+  const toast = useToast();
+  const [codeRequest, setCodeRequest] = useState(null);
+  const form = useForm({
+    resolver: yupResolver(createContactFormSchema(kind)),
+    defaultValues: { phoneOrEmail: '' },
+  });
+
+  function finishLinking() {
+    toast.show(t(`link.${kind}.linked`));
+    navigation.goBack();
+  }
+
+  if (!codeRequest) return <ContactStep kind={kind} form={form} onRequested={setCodeRequest} />;
+  return (
+    <CodeStep
+      codeRequest={codeRequest}
+      onResent={setCodeRequest}
+      onLinked={finishLinking}
+      onBack={() => setCodeRequest(null)}
+    />
+  );
+}
