@@ -1,1 +1,2 @@
-export {};
+export * from './lookupKeys.js';
+export * from './savedSearches.js';

@@ -1,1 +1,3 @@
-export {};
+export { alertSavedSearchesOfVacancy } from './alertSavedSearchesOfVacancy.js';
+export { alertSavedSearchesOfWorker } from './alertSavedSearchesOfWorker.js';
+export { createSavedSearch } from './createSavedSearch.js';
