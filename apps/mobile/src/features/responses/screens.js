@@ -1,2 +1,8 @@
+import { ResponseEditorScreen } from './screens/ResponseEditorScreen.js';
+import { VacancyResponsesScreen } from './screens/VacancyResponsesScreen.js';
+
 /** Stack screens by route name. */
-export const screens = {};
+export const screens = {
+  ResponseEditor: ResponseEditorScreen,
+  VacancyResponses: VacancyResponsesScreen,
+};

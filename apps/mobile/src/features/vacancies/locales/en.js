@@ -51,6 +51,7 @@ export const en = {
   closing: {
     title: 'Close this vacancy?',
     message: 'It will disappear from search. You can publish it again at any time.',
+    screenTitle: 'Closing the vacancy',
     question: 'Who did you hire?',
     explanation:
       'We will tell everyone who is waiting for an answer. Your review of the helper you hired will say that they worked for your family.',
@@ -130,6 +131,6 @@ export const en = {
     workerRoleRequired: 'To respond to vacancies, add the helper role under Account.',
     unavailableTitle: 'This vacancy is no longer available',
     unavailableMessage: 'It was closed, deleted or paused.',
-    responses: 'Responses',
+    leave: 'Go back',
   },
 };

@@ -1,10 +1,41 @@
-import { Screen } from '@podmoga/mobile/core/components/index.js';
+import { ROLE } from '@podmoga/domain';
+import { ListGroup, ListRow, Screen } from '@podmoga/mobile/core/components/index.js';
+import { useSession } from '@podmoga/mobile/core/session/index.js';
+import { UpcomingInterviews } from '@podmoga/mobile/features/interviews/components/UpcomingInterviews.js';
+import { MyProfileCard } from '@podmoga/mobile/features/profile/components/MyProfileCard.js';
+import { MyResponseList } from '@podmoga/mobile/features/responses/components/MyResponseList.js';
 import { useTranslation } from 'react-i18next';
+import { MyVacancyList } from '../components/MyVacancyList.js';
 
 /**
- * @returns {import('react').ReactElement}
+ * The My items tab: an employer's vacancies, or a worker's profile and responses.
+ * @param {{navigation: object}} props
+ * @returns {import('react').ReactNode}
  */
-export function MyItemsScreen() {
-  const { t } = useTranslation('common');
-  return <Screen large title={t('tab.MyItems')} />;
+export function MyItemsScreen({ navigation }) {
+  const { t } = useTranslation('vacancies');
+  const isWorker = useSession().activeRole === ROLE.WORKER;
+  const List = isWorker ? MyResponseList : MyVacancyList;
+
+  function renderLink(routeName, icon, title) {
+    return <ListRow icon={icon} title={title} onPress={() => navigation.navigate(routeName)} />;
+  }
+
+  const header = (
+    <>
+      {isWorker ? <MyProfileCard /> : null}
+      <UpcomingInterviews />
+      <ListGroup>
+        {renderLink('Favorites', 'heart-outline', t('myItems.favorites'))}
+        {renderLink('SavedSearches', 'notifications-outline', t('myItems.savedSearches'))}
+        {isWorker && renderLink('MyReviews', 'star-outline', t('myItems.reviews'))}
+      </ListGroup>
+    </>
+  );
+
+  return (
+    <Screen large title={t('myItems.title')}>
+      <List header={header} />
+    </Screen>
+  );
 }

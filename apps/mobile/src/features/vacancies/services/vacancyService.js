@@ -1,11 +1,4 @@
-import {
-  buildGeoFields,
-  buildNewVacancy,
-  COLLECTION,
-  getCity,
-  getCityCurrency,
-  getListingPoint,
-} from '@podmoga/domain';
+import { buildNewVacancy, buildVacancyContent, COLLECTION, getListingPoint } from '@podmoga/domain';
 import {
   awaitWrite,
   callFunction,
@@ -13,6 +6,10 @@ import {
   subscribeToDocument,
   subscribeToQuery,
 } from '@podmoga/mobile/core/firebase/index.js';
+import {
+  addAddressWrite,
+  readAddress,
+} from '@podmoga/mobile/features/location/services/addressService.js';
 import {
   collection,
   doc,
@@ -31,8 +28,8 @@ function getVacancyReference({ firestore }, vacancyId) {
   return doc(firestore, COLLECTION.VACANCIES, vacancyId);
 }
 
-function getAddressReference({ firestore, auth }, vacancyId) {
-  return doc(firestore, COLLECTION.USERS, auth.currentUser.uid, COLLECTION.ADDRESSES, vacancyId);
+function getAddressKey({ auth }, vacancyId) {
+  return { userId: auth.currentUser.uid, addressId: vacancyId };
 }
 
 /**
@@ -44,21 +41,6 @@ export function createVacancyId({ firestore }) {
 }
 
 /**
- * @param {object} values The result of `vacancyDraftSchema`.
- * @returns {object} The public fields that the owner writes.
- */
-export function buildVacancyContent(values) {
-  const { title, category, description, schedule, budget, budgetUnit, startDate, urgent } = values;
-  return {
-    ...{ title, category, description, schedule, budget, budgetUnit, startDate, urgent },
-    ...buildGeoFields(values.point),
-    cityId: values.cityId,
-    currency: getCityCurrency(getCity(values.cityId)),
-    hasAddress: values.address !== '',
-  };
-}
-
-/**
  * Creates a draft or updates a vacancy, together with its private address.
  * @param {FirebaseClient} firebase
  * @param {object} values The result of `vacancyDraftSchema`, with `id`.
@@ -66,7 +48,6 @@ export function buildVacancyContent(values) {
  */
 export async function saveVacancy(firebase, values) {
   const reference = getVacancyReference(firebase, values.id);
-  const addressReference = getAddressReference(firebase, values.id);
   const content = { ...buildVacancyContent(values), updatedAt: serverTimestamp() };
   const batch = writeBatch(firebase.firestore);
 
@@ -76,11 +57,7 @@ export async function saveVacancy(firebase, values) {
     const employerId = firebase.auth.currentUser.uid;
     batch.set(reference, { ...buildNewVacancy({ employerId, cityId: values.cityId }), ...content });
   }
-  if (content.hasAddress) {
-    batch.set(addressReference, { text: values.address });
-  } else {
-    batch.delete(addressReference);
-  }
+  addAddressWrite(firebase, batch, { ...getAddressKey(firebase, values.id), text: values.address });
   await awaitWrite(batch.commit());
 }
 
@@ -93,10 +70,10 @@ export async function saveVacancy(firebase, values) {
 export async function readEditableVacancy(firebase, vacancyId) {
   const [vacancy, address] = await Promise.all([
     readDocument(getVacancyReference(firebase, vacancyId)),
-    readDocument(getAddressReference(firebase, vacancyId)),
+    readAddress(firebase, getAddressKey(firebase, vacancyId)),
   ]);
   if (vacancy?.employerId !== firebase.auth.currentUser.uid) return null;
-  return { ...vacancy, point: getListingPoint(vacancy), address: address?.text ?? '' };
+  return { ...vacancy, point: getListingPoint(vacancy), address };
 }
 
 /**

@@ -1,0 +1,125 @@
+import { VACANCY_STATUS } from '@podmoga/domain';
+import {
+  Banner,
+  Button,
+  Row,
+  Screen,
+  useConfirm,
+  useDisclosure,
+  useToast,
+} from '@podmoga/mobile/core/components/index.js';
+import { Form } from '@podmoga/mobile/core/forms/index.js';
+import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useVacancyForm } from '../hooks/useVacancyForm.js';
+import { VacancyCategoryFields } from './VacancyCategoryFields.js';
+import { VacancyLocationFields } from './VacancyLocationFields.js';
+import { VacancyPreviewSheet } from './VacancyPreviewSheet.js';
+import { VacancyTermsFields } from './VacancyTermsFields.js';
+import { VacancyTextFields } from './VacancyTextFields.js';
+
+function RestoredDraftBanner({ onDiscard }) {
+  const { t } = useTranslation('vacancies');
+  const confirm = useConfirm();
+
+  async function confirmDiscard() {
+    const isConfirmed = await confirm({
+      title: t('editor.discardTitle'),
+      message: t('editor.discardMessage'),
+      confirmLabel: t('editor.discard'),
+      destructive: true,
+    });
+    if (isConfirmed) await onDiscard();
+  }
+
+  const action = { label: t('editor.discard'), onPress: confirmDiscard };
+  return <Banner message={t('editor.restored')} action={action} />;
+}
+
+/**
+ * The vacancy editor. A draft goes through the preview to publication; a vacancy past that stage
+ * is saved in place and must stay complete.
+ * @param {{vacancy: object | null}} props The result of `readEditableVacancy`; `null` for a new one.
+ * @returns {import('react').ReactNode}
+ */
+export function VacancyForm({ vacancy }) {
+  const { t } = useTranslation('vacancies');
+  const navigation = useNavigation();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const editor = useVacancyForm(vacancy);
+  const preview = useDisclosure();
+  const [previewValues, setPreviewValues] = useState(null);
+  const [isPublished, setIsPublished] = useState(false);
+  const isDraft = vacancy === null || vacancy.status === VACANCY_STATUS.DRAFT;
+
+  function openPreview(values) {
+    Keyboard.dismiss();
+    setPreviewValues(values);
+    preview.open();
+  }
+
+  async function saveAndClose(values) {
+    try {
+      await editor.saveVacancy(values);
+      toast.show(isDraft ? t('done.saveDraft') : t('done.save'));
+      if (navigation.isFocused()) navigation.goBack();
+    } catch (error) {
+      toast.showError(error);
+    }
+  }
+
+  function showMatchingWorkers() {
+    navigation.replace('MatchingWorkers', { vacancyId: previewValues.id, isNewlyPublished: true });
+  }
+
+  async function publishVacancy() {
+    await editor.publishVacancy(previewValues);
+    setIsPublished(true);
+    preview.close();
+  }
+
+  const submitSave = isDraft ? editor.submitDraft : editor.submitComplete;
+  const saveButton = (
+    <Button
+      flex
+      variant={isDraft ? 'tonal' : 'primary'}
+      label={isDraft ? t('editor.saveDraft') : t('common:action.save')}
+      disabled={!isOnline}
+      onPress={() => submitSave(saveAndClose)}
+    />
+  );
+  const footer = (
+    <Row align="stretch">
+      {isDraft ? saveButton : null}
+      <Button
+        flex
+        variant={isDraft ? 'primary' : 'tonal'}
+        label={t('editor.preview')}
+        onPress={() => editor.submitComplete(openPreview)}
+      />
+      {isDraft ? null : saveButton}
+    </Row>
+  );
+
+  return (
+    <Form form={editor.form}>
+      <Screen scroll title={vacancy ? t('editor.editTitle') : t('editor.newTitle')} footer={footer}>
+        {editor.isDraftRestored ? <RestoredDraftBanner onDiscard={editor.discardChanges} /> : null}
+        <VacancyCategoryFields hasTemplates={isDraft} />
+        <VacancyTextFields />
+        <VacancyTermsFields />
+        <VacancyLocationFields />
+      </Screen>
+      <VacancyPreviewSheet
+        values={previewValues}
+        onPublish={isDraft ? publishVacancy : undefined}
+        onHidden={() => isPublished && showMatchingWorkers()}
+        {...preview.sheetProps}
+      />
+    </Form>
+  );
+}

@@ -1,0 +1,49 @@
+import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
+import { useLiveList } from '@podmoga/mobile/features/responses/hooks/useLiveList.js';
+import { useQuery } from '@tanstack/react-query';
+import {
+  readEditableVacancy,
+  subscribeToMyVacancies,
+  subscribeToVacancy,
+} from '../services/vacancyService.js';
+
+/**
+ * @param {string} vacancyId
+ * @returns {import('@tanstack/react-query').UseQueryResult} The live vacancy; `null` when the user
+ *   can no longer read it.
+ */
+export function useVacancy(vacancyId) {
+  const firebase = useFirebase();
+  return useLiveQuery({
+    queryKey: ['vacancy', vacancyId],
+    subscribe: (onData, onError) => subscribeToVacancy(firebase, vacancyId, onData, onError),
+    meta: { persist: true },
+  });
+}
+
+/**
+ * @param {string} vacancyId
+ * @returns {import('@tanstack/react-query').UseQueryResult} The user's vacancy with its private
+ *   address. It is not cached, because the form takes its values only once.
+ */
+export function useEditableVacancy(vacancyId) {
+  const firebase = useFirebase();
+  return useQuery({
+    queryKey: ['vacancy', vacancyId, 'editable'],
+    queryFn: () => readEditableVacancy(firebase, vacancyId),
+    gcTime: 0,
+  });
+}
+
+/**
+ * @returns {object} The `useLiveList` result of the user's vacancies.
+ */
+export function useMyVacancies() {
+  const firebase = useFirebase();
+  return useLiveList({
+    queryKey: ['myVacancies'],
+    subscribe: (options, onData, onError) =>
+      subscribeToMyVacancies(firebase, options, onData, onError),
+  });
+}

@@ -1,0 +1,75 @@
+import {
+  Banner,
+  Button,
+  EmptyState,
+  PagedList,
+  QueryBoundary,
+  Screen,
+} from '@podmoga/mobile/core/components/index.js';
+import { WorkerCard } from '@podmoga/mobile/features/profile/components/WorkerCard.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { VacancyUnavailableState } from '../components/VacancyUnavailableState.js';
+import { useMatchingWorkers } from '../hooks/useMatchingWorkers.js';
+import { useVacancy } from '../hooks/useVacancyQueries.js';
+
+function MatchingWorkerList({ vacancy, header }) {
+  const { t } = useTranslation('vacancies');
+  const navigation = useNavigation();
+  const query = useMatchingWorkers(vacancy);
+  return (
+    <PagedList
+      query={query}
+      items={query.data}
+      header={header}
+      keyExtractor={({ listing }) => listing.id}
+      renderItem={({ item: { listing, distanceKm } }) => (
+        <WorkerCard
+          worker={listing}
+          // Without a pin the search measures from the city centre, which is not the workplace.
+          distanceKm={vacancy.lat === null ? null : distanceKm}
+          onPress={() => navigation.navigate('WorkerProfile', { workerId: listing.id })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="people"
+          categories={[vacancy.category]}
+          title={t('matches.emptyTitle')}
+          message={t('matches.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+/**
+ * Workers near a vacancy. `isNewlyPublished` makes it the confirmation of a publication.
+ * @param {{route: {params: {vacancyId: string, isNewlyPublished?: boolean}}, navigation: object}} props
+ * @returns {import('react').ReactNode}
+ */
+export function MatchingWorkersScreen({ route, navigation }) {
+  const { t } = useTranslation('vacancies');
+  const { vacancyId, isNewlyPublished = false } = route.params;
+  const query = useVacancy(vacancyId);
+  const header = isNewlyPublished && (
+    <Banner
+      tone="success"
+      title={t('matches.publishedTitle')}
+      message={t('matches.publishedMessage')}
+    />
+  );
+  const footer = isNewlyPublished && (
+    <Button
+      label={t('common:action.done')}
+      onPress={() => navigation.popTo('Home', { screen: 'MyItems' })}
+    />
+  );
+  return (
+    <Screen title={t('matches.title')} subtitle={query.data?.title} footer={footer}>
+      <QueryBoundary query={query} unavailable={<VacancyUnavailableState />}>
+        {(vacancy) => <MatchingWorkerList vacancy={vacancy} header={header} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
