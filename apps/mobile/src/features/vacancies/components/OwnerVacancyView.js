@@ -1,4 +1,5 @@
 import { Screen } from '@podmoga/mobile/core/components/index.js';
+import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useVacancyActions } from '../hooks/useVacancyActions.js';
@@ -25,6 +26,7 @@ export function OwnerVacancyView({ vacancy }) {
       actions={<VacancyMenu actions={menuActions} loading={isPending} />}
       footer={<VacancyOwnerButtons vacancy={vacancy} primaryAction={primaryAction} />}
     >
+      {vacancy.hidden ? <HiddenBanner hiddenReasons={vacancy.hiddenReasons} /> : null}
       <VacancyStatusTags vacancy={vacancy} />
       <VacancyDetails vacancy={vacancy} />
     </Screen>
