@@ -5,6 +5,7 @@ import { FavoriteButton } from '@podmoga/mobile/features/favorites/components/Fa
 import { useCurrentTime } from '@podmoga/mobile/features/interviews/hooks/useCurrentTime.js';
 import { MyResponseSummary } from '@podmoga/mobile/features/responses/components/MyResponseSummary.js';
 import { useMyResponse } from '@podmoga/mobile/features/responses/hooks/useResponseQueries.js';
+import { useListingDistance } from '@podmoga/mobile/features/search/hooks/useListingDistance.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { VacancyDetails } from './VacancyDetails.js';
@@ -20,6 +21,7 @@ export function PublicVacancyView({ vacancy }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const nowMs = useCurrentTime();
+  const distanceKm = useListingDistance(vacancy);
   const responseQuery = useMyResponse(vacancy.id);
   const response = responseQuery.data;
 
@@ -65,7 +67,7 @@ export function PublicVacancyView({ vacancy }) {
       footer={footer}
     >
       {restrictionText ? <Banner tone="warning" message={restrictionText} /> : null}
-      <VacancyDetails vacancy={vacancy} />
+      <VacancyDetails vacancy={vacancy} distanceKm={distanceKm} />
       {response ? <MyResponseSummary response={response} /> : null}
     </Screen>
   );
