@@ -1,2 +1,126 @@
 /** English texts. */
-export const en = {};
+export const en = {
+  title: { worker: 'Helpers nearby', vacancy: 'Jobs nearby' },
+  total: '{{total, number}} found',
+  locating: 'Finding your location…',
+  sort: {
+    title: 'Sort',
+    distance: 'Nearest first',
+    freshness: 'Newest first',
+    rating: 'Top rated',
+  },
+  area: {
+    title: 'Search area',
+    radiusSummary: '{{city}} · within {{radiusKm}} km',
+    citySummary: '{{city}} · whole city',
+    wholeCity: 'Whole city',
+    origin: 'Measure distance from',
+    profileHome: 'The place in your profile',
+    storedHome: 'The pin is kept on this phone',
+    noHome: 'Mark it on the map once',
+    changeHome: 'Move the home pin',
+  },
+  origin: { device: 'Where I am now', home: 'My home', map_point: 'A point on the map' },
+  originBanner: {
+    denied: 'Location is off, so distances are from the city centre.',
+    noFix: 'We could not find your location, so distances are from the city centre.',
+    farFromCity: 'You are far from the chosen city, so distances are from its centre.',
+    noHome: 'Your home is not on the map, so distances are from the city centre.',
+    enable: 'Turn on',
+    choose: 'Choose a place',
+  },
+  filter: {
+    title: 'Filters',
+    reset: 'Reset',
+    apply: { worker: 'Show profiles', vacancy: 'Show vacancies' },
+    radius: 'Distance',
+    category: 'Category',
+    tutorSubject: 'Subject',
+    childAgeGroups: 'Children’s ages',
+    skills: 'Skills',
+    skillsPlaceholder: 'For example, first aid',
+    schedules: 'Schedule',
+    budget: { worker: 'Hourly rate', vacancy: 'Pay' },
+    budgetMin: { label: 'Minimum pay', placeholder: 'From' },
+    budgetMax: { label: 'Maximum pay', placeholder: 'To' },
+    availabilities: 'Availability',
+    availableBy: 'Can start by',
+    languages: 'Languages',
+    minRating: 'Rating',
+    ratingFrom: '{{rating}}+',
+    verifiedOnly: 'Verified only',
+    verifiedHint: 'A moderator has checked the documents',
+    hasLicence: 'Has a driving licence',
+  },
+  availability: {
+    looking: 'Looking for work',
+    side_jobs: 'Side jobs only',
+    not_looking: 'Not looking',
+  },
+  chip: {
+    all: 'All',
+    budgetFrom: 'From {{pay}}',
+    budgetTo: 'Up to {{pay}}',
+    availableBy: 'Starts by {{date}}',
+    minRating: 'Rated {{rating}}+',
+    verifiedOnly: 'Verified',
+    hasLicence: 'Driving licence',
+  },
+  outdated: {
+    offline: 'These are saved results, updated {{age}}.',
+    failed: 'Fresh results did not load. These were updated {{age}}.',
+  },
+  partial: {
+    title: 'The search is not finished',
+    withinRadius:
+      '{{checked}}, including all within {{radiusKm, number}} km. There may be matches further away.',
+    inOrder: '{{checked}}. There may be matches among the rest.',
+    continue: 'Keep searching',
+    checked: {
+      worker_one: 'We have checked {{count, number}} profile',
+      worker_other: 'We have checked {{count, number}} profiles',
+      vacancy_one: 'We have checked {{count, number}} vacancy',
+      vacancy_other: 'We have checked {{count, number}} vacancies',
+    },
+  },
+  empty: {
+    radius: {
+      worker: 'Nobody within {{radiusKm}} km yet',
+      vacancy: 'No vacancies within {{radiusKm}} km yet',
+    },
+    city: { worker: 'Nobody in this city yet', vacancy: 'No vacancies in this city yet' },
+    someMatches: { worker: 'matching profiles', vacancy: 'matching vacancies' },
+    matches: {
+      worker_one: '{{count}} matching profile',
+      worker_other: '{{count}} matching profiles',
+      vacancy_one: '{{count}} matching vacancy',
+      vacancy_other: '{{count}} matching vacancies',
+    },
+  },
+  suggestion: {
+    radius: {
+      message: 'We found {{matches}} within {{radiusKm}} km.',
+      action: 'Search within {{radiusKm}} km',
+    },
+    city: { message: 'We found {{matches}} across the city.', action: 'Search the whole city' },
+    filter: {
+      message: 'We found {{matches}} without the “{{filter}}” filter.',
+      action: 'Remove this filter',
+    },
+  },
+  nextStep: {
+    resetFilters: {
+      message: 'Nothing matches all these filters at once.',
+      action: 'Reset filters',
+    },
+    postVacancy: {
+      message: 'Post a vacancy, and helpers will come to you.',
+      action: 'Post a vacancy',
+    },
+    fillInProfile: {
+      message: 'Fill in your profile, and families will find you.',
+      action: 'Fill in the profile',
+    },
+    wait: 'Your profile is published, so families can write to you.',
+  },
+};

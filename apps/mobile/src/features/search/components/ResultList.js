@@ -1,0 +1,88 @@
+import { SEARCH_ORIGIN, SEARCH_PAGE_SIZE } from '@podmoga/domain';
+import { EmptyState, PagedList } from '@podmoga/mobile/core/components/index.js';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describePartialSearch } from '../describePartialSearch.js';
+import { useResultRenderer } from '../hooks/useResultRenderer.js';
+import { useSearchResults } from '../hooks/useSearchResults.js';
+import { EmptyResults } from './EmptyResults.js';
+import { OriginBanner } from './OriginBanner.js';
+import { OutdatedBanner } from './OutdatedBanner.js';
+import { ResultSummary } from './ResultSummary.js';
+
+const getListingId = ({ listing }) => listing.id;
+
+function PartialSearchState({ listingType, searchResults: { partialProgress, query, results } }) {
+  const { t } = useTranslation('search');
+  return (
+    <EmptyState
+      compact={results.length > 0}
+      icon="telescope-outline"
+      title={t('partial.title')}
+      message={describePartialSearch(t, listingType, partialProgress)}
+      action={{
+        label: t('partial.continue'),
+        loading: query.isFetchingNextPage,
+        onPress: query.fetchNextPage,
+      }}
+    />
+  );
+}
+
+/**
+ * The paged results with all their states. Remount it when the criteria change.
+ * @param {{search: import('../hooks/useSearch.js').Search, onChooseOrigin: () => void,
+ *   onChooseSort: () => void}} props
+ * @returns {import('react').ReactNode}
+ */
+export function ResultList({ search, onChooseOrigin, onChooseSort }) {
+  const { listingType } = search.criteria;
+  const listRef = useRef(null);
+  const [resultCount, setResultCount] = useState(SEARCH_PAGE_SIZE);
+  const searchResults = useSearchResults(search, resultCount);
+  const { results, totalCount, hasMore, partialProgress, outdatedSinceMs, query } = searchResults;
+  const renderResult = useResultRenderer(listingType, results ?? []);
+  const isEmpty = results?.length === 0;
+  useScrollToTop(listRef);
+
+  function refreshResults() {
+    if (search.settings.originKind === SEARCH_ORIGIN.DEVICE) search.device.refreshPoint();
+    return query.refetch();
+  }
+
+  const partialState = partialProgress && (
+    <PartialSearchState listingType={listingType} searchResults={searchResults} />
+  );
+  const hasBanner = search.origin.fallbackReason !== null || outdatedSinceMs !== null;
+  const header = (hasBanner || !isEmpty) && (
+    <>
+      <OriginBanner search={search} onChooseOrigin={onChooseOrigin} />
+      <OutdatedBanner searchResults={searchResults} />
+      {!isEmpty && (
+        <ResultSummary search={search} totalCount={totalCount} onChooseSort={onChooseSort} />
+      )}
+    </>
+  );
+
+  return (
+    <PagedList
+      ref={listRef}
+      query={{
+        ...query,
+        // An empty list is an answer only when the search has finished or waits for the user.
+        data: isEmpty && totalCount !== 0 && !partialProgress ? undefined : results,
+        isFetchingNextPage: query.isFetchingNextPage && !partialProgress,
+        refetch: refreshResults,
+      }}
+      items={results}
+      keyExtractor={getListingId}
+      renderItem={({ item }) => renderResult(item)}
+      onEndReached={() => hasMore && setResultCount(resultCount + SEARCH_PAGE_SIZE)}
+      header={header}
+      empty={partialState ?? <EmptyResults search={search} />}
+      footer={!isEmpty && partialState}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { Button, Row, Text } from '@podmoga/mobile/core/components/index.js';
+import { createStyles } from '@podmoga/mobile/core/theme/index.js';
+import { useTranslation } from 'react-i18next';
+
+/**
+ * The exact total, when it is known, and the choice of the order.
+ * @param {{search: import('../hooks/useSearch.js').Search, totalCount: number | null,
+ *   onChooseSort: () => void}} props
+ * @returns {import('react').ReactNode}
+ */
+export function ResultSummary({ search: { criteria, isReady }, totalCount, onChooseSort }) {
+  const { t } = useTranslation('search');
+  const styles = useStyles();
+  const sortLabel = t(`sort.${criteria.sort}`);
+
+  return (
+    <Row justify="space-between" style={styles.summary}>
+      <Text variant="secondary" tone="secondary" aria-live="polite">
+        {totalCount !== null && t('total', { total: totalCount })}
+        {!isReady && t('locating')}
+      </Text>
+      <Button
+        variant="text"
+        size="small"
+        icon="swap-vertical"
+        label={sortLabel}
+        aria-label={`${t('sort.title')}: ${sortLabel}`}
+        onPress={onChooseSort}
+        style={styles.sortButton}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  // The button's 44 pt target reaches into the gaps around the row.
+  summary: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  sortButton: { flexShrink: 1, marginRight: -spacing.sm },
+}));

@@ -1,0 +1,42 @@
+import { LISTING_TYPE } from '@podmoga/domain';
+import { useRespondedVacancyIds } from '@podmoga/mobile/features/responses/hooks/useRespondedVacancyIds.js';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { ResultCard } from '../components/ResultCard.js';
+
+/** @typedef {import('@podmoga/domain').SearchResult} SearchResult */
+
+/**
+ * Reads the "responded" marks of `results` in batches, and renders cards that open the listing.
+ * @param {string} listingType
+ * @param {SearchResult[]} results
+ * @param {() => void} [onBeforeOpen] Must be stable between renders.
+ * @returns {(result: SearchResult) => import('react').ReactElement}
+ */
+export function useResultRenderer(listingType, results, onBeforeOpen) {
+  const navigation = useNavigation();
+  const isVacancy = listingType === LISTING_TYPE.VACANCY;
+  const respondedIds = useRespondedVacancyIds(
+    isVacancy ? results.map(({ listing }) => listing.id) : [],
+  );
+  const openListing = useCallback(
+    (listingId) => {
+      onBeforeOpen?.();
+      if (isVacancy) navigation.navigate('VacancyDetail', { vacancyId: listingId });
+      else navigation.navigate('WorkerProfile', { workerId: listingId });
+    },
+    [navigation, isVacancy, onBeforeOpen],
+  );
+
+  return function renderResult(result) {
+    return (
+      <ResultCard
+        listingType={listingType}
+        result={result}
+        hasResponded={respondedIds.has(result.listing.id)}
+        onOpen={openListing}
+      />
+    );
+  };
+}
