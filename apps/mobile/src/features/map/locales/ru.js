@@ -1,2 +1,39 @@
 /** Russian texts. */
-export const ru = {};
+export const ru = {
+  label: { worker: 'Карта помощников', vacancy: 'Карта вакансий' },
+  filterCount: 'Фильтры · {{filterCount}}',
+  radius: 'До {{radiusKm}} км',
+  recenter: 'Вернуться к месту поиска',
+  searchThisArea: 'Искать в этом районе',
+  loading: 'Ищем…',
+  openList: 'Открыть список',
+  emptyHint: 'Измените фильтры или передвиньте карту в другой район.',
+  failureHint: 'Те же результаты есть в списке, он работает и без карты.',
+  limit: 'На карте первые {{limit}} из списка. Уменьшите радиус или уточните фильтры.',
+  origin: {
+    device: 'Вы здесь',
+    home: 'Ваш дом',
+    map_point: 'Место поиска',
+    city_center: 'Центр города',
+  },
+  cluster: {
+    worker_one: 'Здесь {{count}} анкета',
+    worker_few: 'Здесь {{count}} анкеты',
+    worker_many: 'Здесь {{count}} анкет',
+    worker_other: 'Здесь {{count}} анкеты',
+    vacancy_one: 'Здесь {{count}} вакансия',
+    vacancy_few: 'Здесь {{count}} вакансии',
+    vacancy_many: 'Здесь {{count}} вакансий',
+    vacancy_other: 'Здесь {{count}} вакансии',
+  },
+  unpinned: {
+    worker_one: 'В списке есть {{count}} анкета без отметки на карте.',
+    worker_few: 'В списке есть {{count}} анкеты без отметки на карте.',
+    worker_many: 'В списке есть {{count}} анкет без отметки на карте.',
+    worker_other: 'В списке есть {{count}} анкеты без отметки на карте.',
+    vacancy_one: 'В списке есть {{count}} вакансия без отметки на карте.',
+    vacancy_few: 'В списке есть {{count}} вакансии без отметки на карте.',
+    vacancy_many: 'В списке есть {{count}} вакансий без отметки на карте.',
+    vacancy_other: 'В списке есть {{count}} вакансии без отметки на карте.',
+  },
+};
