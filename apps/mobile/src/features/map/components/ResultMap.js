@@ -1,4 +1,4 @@
-import { SEARCH_MAP_RESULT_LIMIT } from '@podmoga/domain';
+import { SEARCH_MAP_RESULT_LIMIT, SEARCH_ORIGIN } from '@podmoga/domain';
 import { Chip, Column, IconButton, useDisclosure } from '@podmoga/mobile/core/components/index.js';
 import { createStyles, useTheme } from '@podmoga/mobile/core/theme/index.js';
 import { PinMap } from '@podmoga/mobile/features/location/components/PinMap.js';
@@ -53,6 +53,14 @@ export function ResultMap({ search, onOpenFilters, onOpenArea, onOpenList, onRet
     }
   }
 
+  const canReturnToDevice =
+    search.origin.kind === SEARCH_ORIGIN.MAP_POINT && search.device.point !== null;
+
+  function recenterMap() {
+    if (canReturnToDevice) search.setOriginKind(SEARCH_ORIGIN.DEVICE);
+    camera.recenterMap();
+  }
+
   const markers = useMapMarkers({ search, results, camera, selectedId, onPressGroup: openGroup });
   const circle = {
     center: criteria.origin,
@@ -90,8 +98,8 @@ export function ResultMap({ search, onOpenFilters, onOpenArea, onOpenList, onRet
         <IconButton
           variant="floating"
           icon="locate-outline"
-          label={t('recenter')}
-          onPress={camera.recenterMap}
+          label={t(canReturnToDevice ? 'searchNearMe' : 'recenter')}
+          onPress={recenterMap}
           style={styles.recenterButton}
         />
         <View

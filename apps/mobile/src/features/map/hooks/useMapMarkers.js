@@ -17,7 +17,7 @@ const Z_INDEX = { ORIGIN: 1, LISTING: 2, CLUSTER: 3, SELECTED: 4 };
 const ROUND_PIN_SIZE = { width: PIN_BOX_SIZE, height: PIN_BOX_SIZE };
 
 /**
- * The markers of the visible region: the origin, price pins and clusters.
+ * The markers of the visible region: the device, the origin, price pins and clusters.
  * @param {object} options
  * @param {import('@podmoga/mobile/features/search/hooks/useSearch.js').Search} options.search
  * @param {import('@podmoga/domain').SearchResult[] | undefined} options.results
@@ -69,16 +69,24 @@ export function useMapMarkers({ search, results, camera, selectedId, onPressGrou
     };
   }
 
-  const { kind } = search.origin;
-  const originMarker = {
-    id: 'origin',
-    point: search.criteria.origin,
-    size: ROUND_PIN_SIZE,
-    content: <OriginPin icon={kind === SEARCH_ORIGIN.DEVICE ? undefined : ORIGIN_ICONS[kind]} />,
-    contentKey: kind,
-    zIndex: Z_INDEX.ORIGIN,
-    accessibilityLabel: t(`origin.${kind}`),
-  };
+  function createOriginMarker(kind, point) {
+    return {
+      id: kind,
+      point,
+      size: ROUND_PIN_SIZE,
+      content: <OriginPin icon={kind === SEARCH_ORIGIN.DEVICE ? undefined : ORIGIN_ICONS[kind]} />,
+      zIndex: Z_INDEX.ORIGIN,
+      accessibilityLabel: t(`origin.${kind}`),
+    };
+  }
+
+  const { origin, device, criteria, isReady } = search;
+  const originMarkers = [
+    device.point && createOriginMarker(SEARCH_ORIGIN.DEVICE, device.point),
+    isReady &&
+      origin.kind !== SEARCH_ORIGIN.DEVICE &&
+      createOriginMarker(origin.kind, criteria.origin),
+  ].filter(Boolean);
   const groupMarkers = groups.map((group) => ({
     id: group.id,
     point: group.point,
@@ -87,5 +95,5 @@ export function useMapMarkers({ search, results, camera, selectedId, onPressGrou
       ? getListingAppearance(group.results[0])
       : getClusterAppearance(group.results.length)),
   }));
-  return search.isReady ? [originMarker, ...groupMarkers] : [];
+  return [...originMarkers, ...groupMarkers];
 }

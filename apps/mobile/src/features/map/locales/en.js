@@ -4,6 +4,7 @@ export const en = {
   filterCount: 'Filters · {{filterCount}}',
   radius: 'Within {{radiusKm}} km',
   recenter: 'Back to the search area',
+  searchNearMe: 'Search near me',
   searchThisArea: 'Search this area',
   loading: 'Searching…',
   openList: 'Open the list',

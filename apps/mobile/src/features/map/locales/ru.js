@@ -4,6 +4,7 @@ export const ru = {
   filterCount: 'Фильтры · {{filterCount}}',
   radius: 'До {{radiusKm}} км',
   recenter: 'Вернуться к месту поиска',
+  searchNearMe: 'Искать рядом со мной',
   searchThisArea: 'Искать в этом районе',
   loading: 'Ищем…',
   openList: 'Открыть список',

@@ -1,6 +1,7 @@
 import { getActiveSearchFilters, LISTING_TYPE, resetSearchFilters } from '@podmoga/domain';
 import { EmptyState, SkeletonList } from '@podmoga/mobile/core/components/index.js';
 import { useMyProfile } from '@podmoga/mobile/features/profile/hooks/useWorkerProfile.js';
+import { SaveSearchButton } from '@podmoga/mobile/features/savedSearches/components/SaveSearchButton.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -46,6 +47,8 @@ export function EmptyResults({ search }) {
       title={suggestion.title}
       message={message}
       action={action}
-    />
+    >
+      <SaveSearchButton criteria={search.criteria} variant="empty" />
+    </EmptyState>
   );
 }

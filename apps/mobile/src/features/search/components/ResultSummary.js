@@ -1,9 +1,10 @@
 import { Button, Row, Text } from '@podmoga/mobile/core/components/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
+import { SaveSearchButton } from '@podmoga/mobile/features/savedSearches/components/SaveSearchButton.js';
 import { useTranslation } from 'react-i18next';
 
 /**
- * The exact total, when it is known, and the choice of the order.
+ * The exact total, when it is known, the button that saves the search, and the order.
  * @param {{search: import('../hooks/useSearch.js').Search, totalCount: number | null,
  *   onChooseSort: () => void}} props
  * @returns {import('react').ReactNode}
@@ -14,11 +15,12 @@ export function ResultSummary({ search: { criteria, isReady }, totalCount, onCho
   const sortLabel = t(`sort.${criteria.sort}`);
 
   return (
-    <Row justify="space-between" style={styles.summary}>
-      <Text variant="secondary" tone="secondary" aria-live="polite">
+    <Row gap="none" style={styles.summary}>
+      <Text variant="secondary" tone="secondary" aria-live="polite" style={styles.total}>
         {totalCount !== null && t('total', { total: totalCount })}
         {!isReady && t('locating')}
       </Text>
+      {isReady && <SaveSearchButton criteria={criteria} variant="icon" />}
       <Button
         variant="text"
         size="small"
@@ -35,5 +37,6 @@ export function ResultSummary({ search: { criteria, isReady }, totalCount, onCho
 const useStyles = createStyles(({ spacing }) => ({
   // The button's 44 pt target reaches into the gaps around the row.
   summary: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  total: { flexGrow: 1 },
   sortButton: { flexShrink: 1, marginRight: -spacing.sm },
 }));
