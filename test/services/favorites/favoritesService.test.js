@@ -38,12 +38,16 @@ it('keeps each list newest first, with no duplicate after a retry', async () => 
   );
 });
 
-it('marks paused, hidden, expired and deleted vacancies as unavailable', async () => {
+it('marks paused, hidden, expired, blocked and deleted vacancies as unavailable', async () => {
   const employer = await createEmployer();
   const vacancies = await Promise.all(
-    [{ status: 'paused' }, { hidden: true }, { expiresAt: new Date(clock.now() - 1) }, {}].map(
-      (fields) => createVacancy(employer, fields),
-    ),
+    [
+      { status: 'paused' },
+      { hidden: true },
+      { expiresAt: new Date(clock.now() - 1) },
+      { employerId: 'blocked' },
+      {},
+    ].map((fields) => createVacancy(employer, fields)),
   );
   const listingIds = [...vacancies.map(({ id }) => id), 'deleted'];
   const firebase = await createClient(await createWorker());
@@ -51,11 +55,12 @@ it('marks paused, hidden, expired and deleted vacancies as unavailable', async (
   const favorites = await readFavorites(firebase, {
     listingType: LISTING_TYPE.VACANCY,
     listingIds,
-    nowMs: clock.now(),
+    viewer: { blockedUserIds: ['blocked'], nowMs: clock.now() },
   });
 
   expect(favorites.map(({ id }) => id)).toEqual(listingIds);
   expect(favorites.map(({ listing }) => listing !== null)).toEqual([
+    false,
     false,
     false,
     false,
@@ -72,7 +77,7 @@ it('reads a page of 30 workers under the rules', async () => {
   const favorites = await readFavorites(firebase, {
     listingType: LISTING_TYPE.WORKER,
     listingIds,
-    nowMs: clock.now(),
+    viewer: { blockedUserIds: [], nowMs: clock.now() },
   });
 
   expect(favorites.map(({ listing }) => listing.userId)).toEqual(listingIds);

@@ -25,18 +25,29 @@ function isInSearchArea(listing, { cityId, origin, radiusKm }) {
 }
 
 /**
+ * @param {string} listingType
+ * @param {Listing} listing
+ * @param {SearchViewer} viewer
+ * @returns {boolean} Whether `listing` is available and `viewer` has not blocked its owner.
+ */
+export function isListingVisible(listingType, listing, { blockedUserIds, nowMs }) {
+  return (
+    isListingAvailable(listingType, listing, nowMs) &&
+    !blockedUserIds.includes(getListingOwnerId(listingType, listing))
+  );
+}
+
+/**
  * The one definition of a match, for the list, the map and the saved search alerts.
  * @param {Listing} listing
  * @param {import('./criteria.js').SearchCriteria} criteria
  * @param {SearchViewer} viewer
  * @returns {boolean}
  */
-export function matchesSearchCriteria(listing, criteria, { userId, blockedUserIds, nowMs }) {
-  const ownerId = getListingOwnerId(criteria.listingType, listing);
+export function matchesSearchCriteria(listing, criteria, viewer) {
   return (
-    ownerId !== userId &&
-    !blockedUserIds.includes(ownerId) &&
-    isListingAvailable(criteria.listingType, listing, nowMs) &&
+    getListingOwnerId(criteria.listingType, listing) !== viewer.userId &&
+    isListingVisible(criteria.listingType, listing, viewer) &&
     isInSearchArea(listing, criteria) &&
     matchesSearchFilters(listing, criteria)
   );

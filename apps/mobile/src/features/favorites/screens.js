@@ -1,2 +1,4 @@
+import { FavoritesScreen } from './screens/FavoritesScreen.js';
+
 /** Stack screens by route name. */
-export const screens = {};
+export const screens = { Favorites: FavoritesScreen };

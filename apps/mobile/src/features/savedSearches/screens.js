@@ -1,2 +1,4 @@
+import { SavedSearchesScreen } from './screens/SavedSearchesScreen.js';
+
 /** Stack screens by route name. */
-export const screens = {};
+export const screens = { SavedSearches: SavedSearchesScreen };

@@ -1,6 +1,6 @@
 import {
   COLLECTION,
-  isListingAvailable,
+  isListingVisible,
   LISTING_MODEL,
   LISTING_TYPE,
   USER_LIST,
@@ -54,10 +54,11 @@ export function setFavorite(firebase, { userId, listingType, listingId, isFavori
 /**
  * Reads listings with one query per 30 ids.
  * @param {FirebaseClient} firebase
- * @param {{listingType: string, listingIds: string[], nowMs: number}} request
+ * @param {{listingType: string, listingIds: string[],
+ *   viewer: import('@podmoga/domain').SearchViewer}} request
  * @returns {Promise<Favorite[]>} In the order of `listingIds`.
  */
-export async function readFavorites({ firestore }, { listingType, listingIds, nowMs }) {
+export async function readFavorites({ firestore }, { listingType, listingIds, viewer }) {
   const model = LISTING_MODEL[listingType];
   const [publishedField, publishedValue] = model.publishedCondition;
   const visibleListings = query(
@@ -66,7 +67,7 @@ export async function readFavorites({ firestore }, { listingType, listingIds, no
     where('hidden', '==', false),
   );
   const listings = (await readDocumentsByIds(visibleListings, listingIds)).filter((listing) =>
-    isListingAvailable(listingType, listing, nowMs),
+    isListingVisible(listingType, listing, viewer),
   );
   return listingIds.map((id) => ({
     id,

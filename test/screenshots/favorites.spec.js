@@ -1,0 +1,46 @@
+import { captureScreen, expect, test } from './support/index.js';
+
+async function openFavorites(page, t) {
+  await page.getByRole('tab', { name: t('common:tab.MyItems') }).click();
+  await page.getByRole('button', { name: t('vacancies:myItems.favorites') }).click();
+}
+
+test('favourites of both roles', async ({ db, factories, openApp, t }) => {
+  const user = await factories.createWorker({ roles: ['employer', 'worker'] });
+  const workers = await Promise.all([
+    factories.createWorker({ displayName: 'Александра-Виктория Константиновна Преображенская' }),
+    factories.createWorker({
+      displayName: 'Марина',
+      profile: { verified: true, ratingAvg: 4.9, ratingCount: 23 },
+    }),
+  ]);
+  const vacancy = await factories.createVacancy(await factories.createEmployer(), { urgent: true });
+  await db.doc(`users/${user.uid}/lists/favorites`).set({
+    workerIds: ['deleted', ...workers.map(({ uid }) => uid)],
+    vacancyIds: ['deleted', vacancy.id],
+  });
+  const page = await openApp({ user });
+  await openFavorites(page, t);
+  await expect(page.getByText(t('favorites:worker.unavailableTitle'))).toBeVisible();
+  await captureScreen(page, 'favorites-workers');
+
+  await page.getByRole('tab', { name: t('favorites:vacancy.tab') }).click();
+  await expect(page.getByText(t('favorites:vacancy.unavailableTitle'))).toBeVisible();
+  await captureScreen(page, 'favorites-vacancies');
+});
+
+test('no favourites', async ({ factories, openApp, t }) => {
+  const page = await openApp({ user: await factories.createEmployer() });
+  await openFavorites(page, t);
+  await expect(page.getByText(t('favorites:worker.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'favorites-empty');
+});
+
+test('favourites offline', async ({ factories, openApp, setOffline, t }) => {
+  const page = await openApp({ user: await factories.createEmployer() });
+  await expect(page.getByRole('tab', { name: t('common:tab.MyItems') })).toBeVisible();
+  await setOffline(page, true);
+  await openFavorites(page, t);
+  await expect(page.getByRole('button', { name: t('ui:retry') })).toBeVisible();
+  await captureScreen(page, 'favorites-offline');
+});
