@@ -17,6 +17,7 @@ import {
 } from '@podmoga/mobile/core/components/index.js';
 import { useImageUrl } from '@podmoga/mobile/core/firebase/hooks.js';
 import { SelectField } from '@podmoga/mobile/core/forms/index.js';
+import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -104,6 +105,7 @@ function ProfileSummary({ profile, onOpenEditor, onOpenProfile }) {
           <StatusTag profile={profile} />
         </Column>
       </Row>
+      <HiddenBanner hiddenReasons={profile.hiddenReasons} />
       <CompletenessMeter profile={profile} onPressStep={onOpenEditor} />
       {profile.published ? (
         <>

@@ -6,6 +6,8 @@ import {
   UnavailableState,
 } from '@podmoga/mobile/core/components/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
+import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
+import { useListingDistance } from '@podmoga/mobile/features/search/hooks/useListingDistance.js';
 import { useTranslation } from 'react-i18next';
 
 import { WorkerActions } from '../components/WorkerActions.js';
@@ -15,6 +17,7 @@ import { useWorkerProfile } from '../hooks/useWorkerProfile.js';
 
 function OwnerBanner({ worker }) {
   const { t } = useTranslation('profile');
+  if (worker.hidden) return <HiddenBanner hiddenReasons={worker.hiddenReasons} />;
   return worker.published ? (
     <Banner icon="eye-outline" message={t('view.ownPublished')} />
   ) : (
@@ -23,10 +26,11 @@ function OwnerBanner({ worker }) {
 }
 
 function ProfileBody({ worker, isOwn }) {
+  const distanceKm = useListingDistance(isOwn ? null : worker);
   return (
     <>
       {isOwn && <OwnerBanner worker={worker} />}
-      <WorkerDetails worker={worker} />
+      <WorkerDetails worker={worker} distanceKm={distanceKm} />
     </>
   );
 }

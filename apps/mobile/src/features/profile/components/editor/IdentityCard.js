@@ -25,7 +25,6 @@ export function IdentityCard({ photoUrl }) {
         label={t('fields.birthYear')}
         placeholder={t('fields.birthYearPlaceholder')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
       />
     </Card>
   );

@@ -9,6 +9,7 @@ import {
 } from '@podmoga/mobile/core/components/index.js';
 import { Form } from '@podmoga/mobile/core/forms/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
+import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -79,6 +80,7 @@ export function ProfileForm({ profile, address }) {
         actions={<Button variant="text" size="small" label={t('preview')} onPress={openPreview} />}
         footer={<FormActions isPublished={profile.published} actions={actions} />}
       >
+        <HiddenBanner hiddenReasons={profile.hiddenReasons} />
         {isDraftRestored && (
           <Banner
             icon="time-outline"
