@@ -1,1 +1,2 @@
-export {};
+export * from './ratingSummary.js';
+export * from './reviews.js';

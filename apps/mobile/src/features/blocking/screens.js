@@ -1,2 +1,4 @@
-/** Stack screens by route name. */
-export const screens = {};
+import { BlockedUsersScreen } from './screens/BlockedUsersScreen.js';
+
+/** Screens by route name. */
+export const screens = { BlockedUsers: BlockedUsersScreen };

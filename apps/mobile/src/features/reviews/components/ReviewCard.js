@@ -1,0 +1,105 @@
+import { REPORT_TARGET_TYPE } from '@podmoga/domain';
+import {
+  Card,
+  Column,
+  IconButton,
+  Row,
+  Skeleton,
+  Stars,
+  Tag,
+  TagRow,
+  Text,
+} from '@podmoga/mobile/core/components/index.js';
+import { useFormat } from '@podmoga/mobile/core/format/index.js';
+import {
+  getPublicUserName,
+  usePublicUser,
+  useSession,
+} from '@podmoga/mobile/core/session/index.js';
+import { createStyles } from '@podmoga/mobile/core/theme/index.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+function ReviewHeading({ review }) {
+  const { t } = useTranslation('reviews');
+  const { formatDate } = useFormat();
+  const styles = useStyles();
+  const author = usePublicUser(review.authorId);
+  return (
+    <Column gap="xs" style={styles.heading}>
+      {author === undefined ? (
+        <Skeleton width={96} height={22} />
+      ) : (
+        <Text variant="bodyStrong" tone={author ? 'default' : 'secondary'}>
+          {getPublicUserName(t, author)}
+        </Text>
+      )}
+      <Row wrap>
+        <Stars value={review.rating} />
+        <Text variant="secondary" tone="secondary">
+          {formatDate(review.createdAt)}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+function ReviewMarks({ review: { wasHired, hadInterview } }) {
+  const { t } = useTranslation('reviews');
+  if (!wasHired && !hadInterview) return null;
+  return (
+    <TagRow>
+      {wasHired && <Tag tone="success" icon="home" label={t('card.wasHired')} />}
+      {hadInterview && <Tag tone="info" icon="calendar" label={t('card.hadInterview')} />}
+    </TagRow>
+  );
+}
+
+function ReportButton({ reviewId }) {
+  const { t } = useTranslation('reviews');
+  const navigation = useNavigation();
+  const target = { targetType: REPORT_TARGET_TYPE.REVIEW, targetId: reviewId };
+  return (
+    <IconButton
+      icon="flag-outline"
+      tone="secondary"
+      label={t('card.report')}
+      onPress={() => navigation.navigate('CreateReport', target)}
+    />
+  );
+}
+
+/**
+ * A review with its marks and the worker's reply. Anyone but the author can report it.
+ * @param {{review: import('@podmoga/domain').Review, footer?: import('react').ReactNode}} props
+ * @returns {import('react').ReactNode}
+ */
+export function ReviewCard({ review, footer }) {
+  const { t } = useTranslation('reviews');
+  const { userId } = useSession();
+  const styles = useStyles();
+  return (
+    <Card
+      role="article"
+      corner={review.authorId !== userId && <ReportButton reviewId={review.id} />}
+      footer={footer}
+    >
+      <ReviewHeading review={review} />
+      <ReviewMarks review={review} />
+      <Text>{review.text}</Text>
+      {review.reply !== null && (
+        <Column gap="none" style={styles.reply}>
+          <Text variant="label">
+            {review.workerId === userId ? t('card.ownReply') : t('card.reply')}
+          </Text>
+          <Text variant="secondary">{review.reply}</Text>
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radius }) => ({
+  heading: { paddingRight: spacing.xxl },
+  reply: { padding: spacing.md, borderRadius: radius.sm, backgroundColor: colors.input },
+}));

@@ -1,0 +1,33 @@
+import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { readReviewPage, subscribeToLatestReviews } from '../services/reviewService.js';
+
+/**
+ * @param {string} workerId
+ * @returns {import('@tanstack/react-query').UseQueryResult<import('@podmoga/domain').Review[]>}
+ */
+export function useLatestReviews(workerId) {
+  const firebase = useFirebase();
+  return useLiveQuery({
+    queryKey: ['reviews', 'latest', workerId],
+    subscribe: (onData, onError) => subscribeToLatestReviews(firebase, workerId, onData, onError),
+  });
+}
+
+/**
+ * @param {string} workerId
+ * @returns {import('@tanstack/react-query').UseInfiniteQueryResult} `data` is the loaded reviews.
+ */
+export function useReviewPages(workerId) {
+  const firebase = useFirebase();
+  return useInfiniteQuery({
+    queryKey: ['reviews', 'pages', workerId],
+    queryFn: ({ pageParam }) => readReviewPage(firebase, { workerId, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    // A notification about a new review opens this list, so each visit reads again.
+    staleTime: 0,
+  });
+}
