@@ -29,6 +29,9 @@ export const fakePushGateway = {
     deviceState.pushToken ??= `fake-push-token-${Math.random().toString(36).slice(2)}`;
     return { token: deviceState.pushToken, platform: 'android' };
   },
+  async unregister() {
+    deviceState.pushToken = null;
+  },
   onMessage: (listener) => addListener(messageListeners, listener),
   onOpen(listener) {
     const { launchNotification } = deviceState;

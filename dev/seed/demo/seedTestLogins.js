@@ -7,6 +7,7 @@ import {
   VACANCY_STATUS,
 } from '@podmoga/domain';
 import { TEST_LOGINS } from '../testLogins.js';
+import { seedNotifications } from './seedNotifications.js';
 import { seedWorker } from './seedWorkers.js';
 import { VACANCY_TEXTS } from './vacancyTexts.js';
 
@@ -101,7 +102,7 @@ export async function seedTestLogins(context, { demoCity, employers, vacancies, 
   });
 
   const nannies = workers.filter(({ profile }) => profile.categories.includes(CATEGORY.NANNY));
-  const applicants = [worker, ...nannies];
+  const applicants = [worker, ...nannies].slice(0, RESPONSES.length);
   await seedResponses(
     context,
     vacancy,
@@ -110,4 +111,5 @@ export async function seedTestLogins(context, { demoCity, employers, vacancies, 
   const otherVacancy = vacancies.find(({ category }) => category === CATEGORY.NANNY);
   await seedResponses(context, otherVacancy, [{ worker, status: RESPONSE_STATUS.VIEWED }]);
   await seedConversations(factories, { employer, worker, otherWorker: applicants[3], vacancy });
+  await seedNotifications(context.db, { employer, worker, vacancy, applicants });
 }

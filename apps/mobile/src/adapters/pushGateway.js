@@ -66,6 +66,7 @@ export const pushGateway = {
   getPermission: () => Notifications.getPermissionsAsync(),
   requestPermission,
   register,
+  unregister: () => Notifications.unregisterForNotificationsAsync(),
   onMessage,
   onOpen,
   setForegroundFilter,

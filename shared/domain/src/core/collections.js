@@ -14,6 +14,7 @@ export const COLLECTION = {
   NOTIFICATIONS: 'notifications',
   PAY_GUIDES: 'payGuides',
   PUBLIC_USERS: 'publicUsers',
+  PUSH_RECEIPTS: 'pushReceipts',
   RATE_LIMITS: 'rateLimits',
   REPORTS: 'reports',
   RESPONSES: 'responses',

@@ -1,1 +1,2 @@
+export * from './describeNotification.js';
 export * from './notificationKinds.js';

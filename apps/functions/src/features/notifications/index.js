@@ -1,1 +1,1 @@
-export {};
+export { releaseDeviceToken } from './releaseDeviceToken.js';

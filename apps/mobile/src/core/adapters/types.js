@@ -148,6 +148,7 @@
  * @property {() => Promise<Permission>} getPermission
  * @property {(options: {channelName: string}) => Promise<Permission>} requestPermission `channelName` is the translated name of the notification channel in Android's settings.
  * @property {() => Promise<{token: string, platform: 'ios' | 'android'}>} register Returns the APNs or FCM token.
+ * @property {() => Promise<void>} unregister Invalidates the token.
  * @property {(listener: (payload: PushPayload) => void) => Unsubscribe} onMessage A notification arrived in the foreground.
  * @property {(listener: (payload: PushPayload) => void) => Unsubscribe} onOpen A notification was tapped; a tap that launched the app is delivered once, on subscription.
  * @property {(shouldShow: (payload: PushPayload) => boolean) => void} setForegroundFilter Decides which notifications the system displays in the foreground; none until it is set.
