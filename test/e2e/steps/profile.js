@@ -71,5 +71,5 @@ export async function publishProfile(
     ? page.getByRole('textbox', { name: 'Адрес' }).fill(address)
     : choosePinAtDevice(page));
   await page.getByRole('button', { name: 'Опубликовать' }).click();
-  await expect(page.getByText('Анкета опубликована')).toBeVisible();
+  await expect(page.getByText('Анкета опубликована', { exact: true })).toBeVisible();
 }

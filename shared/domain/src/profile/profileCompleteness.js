@@ -6,7 +6,7 @@ const STEPS = [
   { field: 'photoUrl', weight: 4 },
   { field: 'birthYear', weight: 1 },
   { field: 'categories', weight: 3 },
-  { field: 'location', weight: 3 },
+  { field: 'point', weight: 3 },
   { field: 'hourlyRate', weight: 2 },
   { field: 'tutorSubjects', weight: 1, category: CATEGORY.TUTOR },
   { field: 'childAgeGroups', weight: 1, category: CATEGORY.NANNY },
@@ -29,10 +29,10 @@ function sumWeights(steps) {
 /**
  * @param {object} profile A stored profile, or the editor's values with `lat` and `hasAddress`.
  * @returns {{percent: number, nextField: string | null}} `nextField` is the most useful empty
- *   field, with `location` for the pin or address; `null` at 100%.
+ *   field, with `point` for the pin or address; `null` at 100%.
  */
 export function getProfileCompleteness(profile) {
-  const values = { ...profile, location: profile.hasAddress || profile.lat };
+  const values = { ...profile, point: profile.hasAddress || profile.lat };
   const steps = STEPS.filter(({ category }) => !category || profile.categories.includes(category));
   const remainingSteps = steps.filter(({ field }) => !isFilled(values[field]));
   return {

@@ -26,7 +26,7 @@ test('reaches 100% with no experience, hobbies, licence or certificates', () => 
 });
 
 test.each([
-  [{ hasAddress: false, hourlyRate: null }, 'location'],
+  [{ hasAddress: false, hourlyRate: null }, 'point'],
   [{ categories: ['tutor'] }, 'tutorSubjects'],
   [{ categories: ['nanny'] }, 'childAgeGroups'],
   [{ about: '   ' }, 'about'],

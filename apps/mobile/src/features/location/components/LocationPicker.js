@@ -51,9 +51,6 @@ function PickerBody({ city, point, onConfirm }) {
 
   return (
     <>
-      <Text variant="secondary" tone="secondary" style={styles.instruction}>
-        {t('picker.instruction')}
-      </Text>
       <PinMap
         ref={mapRef}
         accessibilityLabel={t('picker.map')}
@@ -61,7 +58,11 @@ function PickerBody({ city, point, onConfirm }) {
         onPress={movePin}
         onRegionChange={(region, { isGesture }) => isGesture && setChosenPoint(region)}
         fallback={fallback}
-      />
+      >
+        <Text variant="secondary" style={styles.instruction}>
+          {t('picker.instruction')}
+        </Text>
+      </PinMap>
       <Column gap="sm" style={styles.footer}>
         {failure === 'denied' && (
           <Banner
@@ -113,8 +114,18 @@ export function LocationPicker({ visible, onClose, city, point, onSelect }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
-  instruction: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+const useStyles = createStyles(({ colors, spacing, radius, shadows }) => ({
+  instruction: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.screen,
+    right: spacing.screen,
+    padding: spacing.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+    ...shadows.floating,
+  },
   fallback: { flex: 1, paddingHorizontal: spacing.screen, backgroundColor: colors.background },
   footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
 }));

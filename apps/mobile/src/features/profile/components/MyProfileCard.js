@@ -141,7 +141,7 @@ function ProfileSummary({ profile, onOpenEditor, onOpenProfile }) {
  */
 export function MyProfileCard() {
   const navigation = useNavigation();
-  const openEditor = () => navigation.navigate('ProfileEditor');
+  const openEditor = (focusField) => navigation.navigate('ProfileEditor', { focusField });
   return (
     <QueryBoundary compact query={useMyProfile()} skeleton={<SkeletonList count={1} />}>
       {(profile) =>

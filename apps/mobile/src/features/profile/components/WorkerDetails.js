@@ -49,7 +49,7 @@ function FactsSection({ worker }) {
   const facts = [
     ['location-outline', t('fields.city'), formatCityName(getCity(worker.cityId))],
     ['school-outline', t('fields.education'), worker.education],
-    ['language-outline', t('fields.languages'), languages.join(', ')],
+    ['language-outline', t('fields.languages'), languages.join(' · ')],
     ['flag-outline', t('fields.citizenship'), worker.citizenship],
     ['color-palette-outline', t('fields.hobbies'), worker.hobbies],
   ].filter(([, , value]) => value);
@@ -89,14 +89,14 @@ function CertificatesSection({ workerId }) {
  * Everything that other users see of a profile.
  * @param {object} props
  * @param {import('@podmoga/domain').WorkerProfile} props.worker
- * @param {number | null} [props.distanceKm]
+ * @param {import('./WorkerHeader.js').WorkerDistance | null} [props.distance]
  * @param {import('react').ReactNode} [props.reviews] Shown after the about section.
  * @returns {import('react').ReactNode}
  */
-export function WorkerDetails({ worker, distanceKm = null, reviews }) {
+export function WorkerDetails({ worker, distance = null, reviews }) {
   return (
     <>
-      <WorkerHeader worker={worker} distanceKm={distanceKm} />
+      <WorkerHeader worker={worker} distance={distance} />
       <AboutSection worker={worker} />
       {reviews}
       <FactsSection worker={worker} />

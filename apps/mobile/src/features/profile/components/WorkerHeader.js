@@ -15,11 +15,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useWorkerLabels } from '../hooks/useWorkerLabels.js';
 
-function WorkerStats({ worker, experience, distanceKm }) {
+/** @typedef {{km: number, originKind: string}} WorkerDistance `originKind` is a `SEARCH_ORIGIN`. */
+
+function WorkerStats({ worker, experience, distance }) {
   const { t } = useTranslation('profile');
   const { formatDistance, formatMoney, formatRating } = useFormat();
   const { ratingAvg, ratingCount, hourlyRate, currency } = worker;
-  const distance = distanceKm !== null && formatDistance(distanceKm);
+
+  function formatDistanceFigure(km) {
+    const text = formatDistance(km);
+    // The cards' wording for the shortest distance does not fit a column.
+    return text === t('ui:format.nearby') ? t('view.nearbyDistance') : text;
+  }
+
   const items = [
     ratingCount > 0 && {
       icon: 'star',
@@ -28,20 +36,20 @@ function WorkerStats({ worker, experience, distanceKm }) {
     },
     experience && { value: experience, label: t('view.experience') },
     hourlyRate && { value: formatMoney(hourlyRate, currency), label: t('view.perHour') },
-    // The usual text for the shortest distance does not fit a column.
-    distance === t('ui:format.nearby')
-      ? { value: t('view.nearby'), label: t('view.nearbyLabel') }
-      : distance && { value: distance, label: t('view.fromYou') },
+    distance && {
+      value: formatDistanceFigure(distance.km),
+      label: t(`view.distanceFrom.${distance.originKind}`),
+    },
   ].filter(Boolean);
   return items.length > 0 && <StatRow items={items} />;
 }
 
 /**
  * The photo, the name, the badge and the key figures of a profile.
- * @param {{worker: import('@podmoga/domain').WorkerProfile, distanceKm: number | null}} props
+ * @param {{worker: import('@podmoga/domain').WorkerProfile, distance: WorkerDistance | null}} props
  * @returns {import('react').ReactNode}
  */
-export function WorkerHeader({ worker, distanceKm }) {
+export function WorkerHeader({ worker, distance }) {
   const { t } = useTranslation('profile');
   const getImageUrl = useImageUrl();
   const labels = useWorkerLabels(worker);
@@ -63,7 +71,7 @@ export function WorkerHeader({ worker, distanceKm }) {
           {worker.verified && <VerifiedBadge labelled />}
         </Column>
       </Row>
-      <WorkerStats worker={worker} experience={labels.experience} distanceKm={distanceKm} />
+      <WorkerStats worker={worker} experience={labels.experience} distance={distance} />
       <ImageViewer uri={photoUri} title={worker.displayName} {...sheetProps} />
     </>
   );

@@ -58,7 +58,7 @@ export function useWorkerLabels(worker) {
   const availableDate =
     worker.availability !== AVAILABILITY.NOT_LOOKING && getFutureAvailableDate(worker, nowMs);
   const specialties = [
-    ...worker.childAgeGroups.map((group) => t(`common:childAgeGroup.${group}`)),
+    ...worker.childAgeGroups.map((group) => t(`childAges.${group}`)),
     ...worker.tutorSubjects.map((subject) => t(`common:tutorSubject.${subject}`)),
     ...worker.skills.map((skill) => getSkillLabel(skill, i18n.language)),
   ];

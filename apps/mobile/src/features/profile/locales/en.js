@@ -10,6 +10,12 @@ export const en = {
   reviewCount_other: '{{count}} reviews',
   noReviews: 'No reviews yet',
   availableFrom: 'Free from {{date}}',
+  childAges: {
+    infant: 'Infants',
+    toddler: 'Children 1–3',
+    preschool: 'Children 3–7',
+    school: 'Schoolchildren',
+  },
   activity: {
     today: 'active today',
     yesterday: 'active yesterday',
@@ -37,7 +43,7 @@ export const en = {
       photoUrl: 'Next: add a photo',
       birthYear: 'Next: enter your year of birth',
       categories: 'Next: choose how you help',
-      location: 'Next: say where you live',
+      point: 'Next: say where you live',
       hourlyRate: 'Next: enter your rate',
       tutorSubjects: 'Next: choose your subjects',
       childAgeGroups: 'Next: choose children’s ages',
@@ -105,7 +111,7 @@ export const en = {
     loadFailed: 'Could not load the certificates.',
   },
   editor: {
-    essentials: 'That is all you need to publish. You can fill in the rest later.',
+    essentials: 'The fields above are enough to publish. You can fill in the rest later.',
     draftRestored: 'We restored the changes that you had not saved.',
     discardDraft: 'Discard changes',
     discardTitle: 'Discard the changes?',
@@ -130,9 +136,13 @@ export const en = {
   view: {
     experience: 'experience',
     perHour: 'per hour',
-    fromYou: 'from you',
-    nearby: 'Close',
-    nearbyLabel: 'to you',
+    distanceFrom: {
+      device: 'from you',
+      home: 'from home',
+      map_point: 'from the pin',
+      city_center: 'from centre',
+    },
+    nearbyDistance: '≤\u00A0200\u00A0m',
     openPhoto: 'Open the photo',
     details: 'Details',
     write: 'Write',

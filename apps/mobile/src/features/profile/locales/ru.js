@@ -14,6 +14,12 @@ export const ru = {
   reviewCount_other: '{{count}} отзыва',
   noReviews: 'Пока без отзывов',
   availableFrom: 'Выход с {{date}}',
+  childAges: {
+    infant: 'Груднички',
+    toddler: 'Дети 1–3 лет',
+    preschool: 'Дети 3–7 лет',
+    school: 'Школьники',
+  },
   activity: {
     today: 'в сети сегодня',
     yesterday: 'в сети вчера',
@@ -43,7 +49,7 @@ export const ru = {
       photoUrl: 'Дальше: добавьте фото',
       birthYear: 'Дальше: укажите год рождения',
       categories: 'Дальше: отметьте, чем помогаете',
-      location: 'Дальше: укажите, где живёте',
+      point: 'Дальше: укажите, где живёте',
       hourlyRate: 'Дальше: укажите ставку',
       tutorSubjects: 'Дальше: выберите предметы',
       childAgeGroups: 'Дальше: отметьте возраст детей',
@@ -111,7 +117,7 @@ export const ru = {
     loadFailed: 'Не удалось загрузить сертификаты.',
   },
   editor: {
-    essentials: 'Для публикации этого достаточно. Всё, что ниже, можно заполнить позже.',
+    essentials: 'Для публикации хватит полей выше. Остальное можно заполнить позже.',
     draftRestored: 'Мы вернули изменения, которые вы не успели сохранить.',
     discardDraft: 'Отменить изменения',
     discardTitle: 'Отменить изменения?',
@@ -136,9 +142,13 @@ export const ru = {
   view: {
     experience: 'опыт',
     perHour: 'в час',
-    fromYou: 'от вас',
-    nearby: 'Рядом',
-    nearbyLabel: 'с вами',
+    distanceFrom: {
+      device: 'от вас',
+      home: 'от дома',
+      map_point: 'от точки',
+      city_center: 'от центра',
+    },
+    nearbyDistance: 'до 200\u00A0м',
     openPhoto: 'Открыть фото',
     details: 'Подробнее',
     write: 'Написать',

@@ -8,6 +8,7 @@ import {
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
 import { useListingDistance } from '@podmoga/mobile/features/search/hooks/useListingDistance.js';
+import { useSearch } from '@podmoga/mobile/features/search/hooks/useSearch.js';
 import { useTranslation } from 'react-i18next';
 
 import { WorkerActions } from '../components/WorkerActions.js';
@@ -26,11 +27,13 @@ function OwnerBanner({ worker }) {
 }
 
 function ProfileBody({ worker, isOwn }) {
-  const distanceKm = useListingDistance(isOwn ? null : worker);
+  const { origin } = useSearch();
+  const km = useListingDistance(isOwn ? null : worker);
+  const distance = km === null ? null : { km, originKind: origin.kind };
   return (
     <>
       {isOwn && <OwnerBanner worker={worker} />}
-      <WorkerDetails worker={worker} distanceKm={distanceKm} />
+      <WorkerDetails worker={worker} distance={distance} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import {
 import { Form } from '@podmoga/mobile/core/forms/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,7 @@ function FormCompleteness({ photoUrl }) {
   return (
     <CompletenessMeter
       profile={{ ...values, photoUrl, lat: point?.lat, hasAddress: address.trim() !== '' }}
-      onPressStep={(field) => setFocus(field === 'location' ? 'point' : field)}
+      onPressStep={setFocus}
     />
   );
 }
@@ -53,16 +53,21 @@ function FormActions({ isPublished, actions: { save, publish, unpublish, isSavin
 
 /**
  * The profile editor over loaded data. What publishing requires comes first.
- * @param {{profile: import('@podmoga/domain').WorkerProfile, address: string}} props
+ * @param {{profile: import('@podmoga/domain').WorkerProfile, address: string,
+ *   focusField?: string}} props
  * @returns {import('react').ReactNode}
  */
-export function ProfileForm({ profile, address }) {
+export function ProfileForm({ profile, address, focusField }) {
   const { t } = useTranslation('profile');
   const profileForm = useProfileForm(profile, address);
   const { form, isDraftRestored } = profileForm;
   const actions = useProfileActions(profile, profileForm);
   const previewSheet = useDisclosure();
   const [previewedWorker, setPreviewedWorker] = useState(null);
+
+  useEffect(() => {
+    if (focusField) form.setFocus(focusField);
+  }, [form, focusField]);
 
   function openPreview() {
     return profileForm.submitForm({ published: false }, (values) => {
