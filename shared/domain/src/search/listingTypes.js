@@ -10,6 +10,7 @@ import { BUDGET_UNIT, LISTING_TYPE, VACANCY_STATUS } from '../core/enums.js';
  * The fields in which the two listing types differ, so that one search serves both.
  * @typedef {object} ListingModel
  * @property {string} collection
+ * @property {string} idField Repeats the document id, for reading many listings in one query.
  * @property {string} ownerField
  * @property {string} freshnessField
  * @property {[string, unknown]} publishedCondition The field and its value while published.
@@ -21,6 +22,7 @@ import { BUDGET_UNIT, LISTING_TYPE, VACANCY_STATUS } from '../core/enums.js';
 
 const WORKER_MODEL = {
   collection: COLLECTION.WORKER_PROFILES,
+  idField: 'userId',
   ownerField: 'userId',
   freshnessField: 'updatedAt',
   publishedCondition: ['published', true],
@@ -38,6 +40,7 @@ const WORKER_MODEL = {
 
 const VACANCY_MODEL = {
   collection: COLLECTION.VACANCIES,
+  idField: 'vacancyId',
   ownerField: 'employerId',
   freshnessField: 'publishedAt',
   publishedCondition: ['status', VACANCY_STATUS.PUBLISHED],

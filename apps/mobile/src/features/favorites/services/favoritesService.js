@@ -20,7 +20,7 @@ import { arrayRemove, arrayUnion, collection, doc, query, setDoc, where } from '
  * @property {import('@podmoga/domain').Listing | null} listing `null` when no longer available.
  */
 
-const ID_FIELD = { [LISTING_TYPE.WORKER]: 'workerIds', [LISTING_TYPE.VACANCY]: 'vacancyIds' };
+const LIST_FIELD = { [LISTING_TYPE.WORKER]: 'workerIds', [LISTING_TYPE.VACANCY]: 'vacancyIds' };
 
 function getListReference({ firestore }, userId) {
   return doc(firestore, COLLECTION.USERS, userId, COLLECTION.LISTS, USER_LIST.FAVORITES);
@@ -36,7 +36,7 @@ function getListReference({ firestore }, userId) {
 export function subscribeToFavoriteIds(firebase, { userId, listingType }, onData, onError) {
   return subscribeToDocument(
     getListReference(firebase, userId),
-    (list) => onData([...(list?.[ID_FIELD[listingType]] ?? [])].reverse()),
+    (list) => onData([...(list?.[LIST_FIELD[listingType]] ?? [])].reverse()),
     onError,
   );
 }
@@ -47,7 +47,7 @@ export function subscribeToFavoriteIds(firebase, { userId, listingType }, onData
  * @returns {Promise<void>}
  */
 export function setFavorite(firebase, { userId, listingType, listingId, isFavorite }) {
-  const change = { [ID_FIELD[listingType]]: (isFavorite ? arrayUnion : arrayRemove)(listingId) };
+  const change = { [LIST_FIELD[listingType]]: (isFavorite ? arrayUnion : arrayRemove)(listingId) };
   return awaitWrite(setDoc(getListReference(firebase, userId), change, { merge: true }));
 }
 
@@ -66,9 +66,9 @@ export async function readFavorites({ firestore }, { listingType, listingIds, vi
     where(publishedField, '==', publishedValue),
     where('hidden', '==', false),
   );
-  const listings = (await readDocumentsByIds(visibleListings, listingIds)).filter((listing) =>
-    isListingVisible(listingType, listing, viewer),
-  );
+  const listings = (
+    await readDocumentsByIds(visibleListings, listingIds, { idField: model.idField })
+  ).filter((listing) => isListingVisible(listingType, listing, viewer));
   return listingIds.map((id) => ({
     id,
     listing: listings.find((listing) => listing.id === id) ?? null,
