@@ -9,21 +9,21 @@ export const en = {
   card: {
     wasHired: 'Worked for this family',
     hadInterview: 'Had an interview',
-    reply: 'Helper’s reply',
+    reply: 'Worker’s reply',
     ownReply: 'Your reply',
     report: 'Report this review',
   },
   action: { create: 'Write a review', edit: 'Edit my review', view: 'My review' },
   empty: {
     title: 'No reviews yet',
-    message: 'Reviews come from families who have been in touch with this helper.',
+    message: 'Reviews come from families who have been in touch with this worker.',
     ownMessage: 'A family you have chatted with can leave a review. Ask for one after a job.',
     openChats: 'Open chats',
   },
   unavailable: {
     title: 'You cannot write a review yet',
-    message: 'You can write a review once you have chatted with this helper.',
-    openChat: 'Message this helper',
+    message: 'You can write a review once you have chatted with this worker.',
+    openChat: 'Message this worker',
   },
   editor: {
     createTitle: 'New review',
