@@ -1,4 +1,4 @@
 import { BlockedUsersScreen } from './screens/BlockedUsersScreen.js';
 
-/** Screens by route name. */
+/** Stack screens by route name. */
 export const screens = { BlockedUsers: BlockedUsersScreen };

@@ -1,2 +1,4 @@
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen.js';
+
 /** Stack screens by route name. */
-export const screens = {};
+export const screens = { DeleteAccount: DeleteAccountScreen };

@@ -20,6 +20,8 @@ import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewReply } from './ReviewReply.js';
+
 function ReviewHeading({ review }) {
   const { t } = useTranslation('reviews');
   const { formatDate } = useFormat();
@@ -75,9 +77,7 @@ function ReportButton({ reviewId }) {
  * @returns {import('react').ReactNode}
  */
 export function ReviewCard({ review, footer }) {
-  const { t } = useTranslation('reviews');
   const { userId } = useSession();
-  const styles = useStyles();
   return (
     <Card
       role="article"
@@ -87,19 +87,9 @@ export function ReviewCard({ review, footer }) {
       <ReviewHeading review={review} />
       <ReviewMarks review={review} />
       <Text>{review.text}</Text>
-      {review.reply !== null && (
-        <Column gap="none" style={styles.reply}>
-          <Text variant="label">
-            {review.workerId === userId ? t('card.ownReply') : t('card.reply')}
-          </Text>
-          <Text variant="secondary">{review.reply}</Text>
-        </Column>
-      )}
+      <ReviewReply review={review} />
     </Card>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  heading: { paddingRight: spacing.xxl },
-  reply: { padding: spacing.md, borderRadius: radius.sm, backgroundColor: colors.input },
-}));
+const useStyles = createStyles(({ spacing }) => ({ heading: { paddingRight: spacing.xxl } }));

@@ -24,6 +24,8 @@ export const en = {
     title: 'You cannot write a review yet',
     message: 'You can write a review once you have chatted with this worker.',
     openChat: 'Message this worker',
+    workerTitle: 'This account is no longer available',
+    workerMessage: 'It has been deleted or blocked, so it cannot be reviewed.',
   },
   editor: {
     createTitle: 'New review',

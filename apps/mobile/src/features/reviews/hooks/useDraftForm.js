@@ -1,0 +1,36 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useToast } from '@podmoga/mobile/core/components/index.js';
+import { useFormDraft } from '@podmoga/mobile/core/forms/index.js';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+
+/**
+ * A form that keeps its draft until `save` succeeds, and then closes its screen.
+ * @param {object} options
+ * @param {string} options.draftKey
+ * @param {import('yup').ObjectSchema} options.schema
+ * @param {object} options.defaultValues
+ * @param {(values: object) => Promise<unknown>} options.save A failure is shown as a toast.
+ * @param {string} options.successMessage
+ * @returns {{form: import('react-hook-form').UseFormReturn, submit: () => Promise<void>}}
+ */
+export function useDraftForm({ draftKey, schema, defaultValues, save, successMessage }) {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const form = useForm({ resolver: yupResolver(schema), defaultValues });
+  const { clearDraft } = useFormDraft(draftKey, form);
+
+  async function saveValues(values) {
+    try {
+      await save(values);
+    } catch (error) {
+      toast.showError(error);
+      return;
+    }
+    await clearDraft();
+    toast.show(successMessage);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return { form, submit: form.handleSubmit(saveValues) };
+}

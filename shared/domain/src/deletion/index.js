@@ -1,0 +1,4 @@
+import { object } from 'yup';
+
+/** Input of `deleteAccount`, which takes none. */
+export const deleteAccountSchema = object();
