@@ -66,10 +66,12 @@ test('acceptance 6: with location denied, the map centres on the city and shows 
   await expect(page.getByRole('button', { name: /^Геолокация выключена/ })).toBeVisible();
   await expect(map.getByRole('img', { name: 'Центр города' })).toBeVisible();
   const pinCenter = await getCenter(getResult(map, 'Марина'));
-  const mapCenter = await getCenter(map);
-  expect(Math.abs(pinCenter.x - mapCenter.x)).toBeLessThan(2);
-  // The chips over the top edge shift the map's centre down.
-  expect(Math.abs(pinCenter.y - mapCenter.y)).toBeLessThan(30);
+  const mapBox = await map.boundingBox();
+  const chipBox = await page.getByRole('button', { name: 'Фильтры' }).boundingBox();
+  // The map's centre is that of the part below the chips.
+  const expectedY = (chipBox.y + chipBox.height + mapBox.y + mapBox.height) / 2;
+  expect(Math.abs(pinCenter.x - (mapBox.x + mapBox.width / 2))).toBeLessThan(2);
+  expect(Math.abs(pinCenter.y - expectedY)).toBeLessThan(10);
 });
 
 test('a pin opens a preview card that leads to the vacancy', async ({ factories, openApp }) => {
@@ -95,6 +97,17 @@ test('three workers at one point are one cluster that opens a list', async ({
   await expect(sheet.getByRole('button', { name: /опыт/ })).toHaveCount(3);
   await getResult(sheet, 'Галина').click();
   await expect(page.getByRole('heading', { name: /^Галина/ })).toBeVisible();
+});
+
+test("the map continues past the list's first page", async ({ factories, openApp }) => {
+  const employer = await factories.createEmployer();
+  await Promise.all(Array.from({ length: 25 }, () => factories.createVacancy(employer)));
+  const page = await openApp({ user: await factories.createWorker() });
+  await expect(getResult(page, 'По соседству').first()).toBeVisible();
+
+  const map = await openMap(page);
+
+  await expect(getResult(map, 'Здесь 25 вакансий')).toBeVisible();
 });
 
 test('a cluster of neighbours zooms in until they separate', async ({

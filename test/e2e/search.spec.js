@@ -167,7 +167,7 @@ test('an employer marks home once, and distances stay measured from it', async (
   await createNamedWorker(factories, 'Марина', { point: home });
   const page = await openApp({ user: await factories.createEmployer() });
   await expect(getResult(page, 'Марина')).toContainText('3 км');
-  await page.evaluate((position) => (podmogaPreview.position = position), home);
+  await page.evaluate((position) => (globalThis.podmogaPreview.position = position), home);
 
   await page.getByRole('button', { name: /^Где искать/ }).click();
   await page.getByRole('radio', { name: 'Мой дом' }).click();
@@ -192,9 +192,9 @@ test('the banner goes away once location is allowed in the settings', async ({
   await expect(getResult(page, 'Марина')).toContainText('3 км');
 
   await banner.click();
-  await page.waitForFunction(() => podmogaPreview.settingsOpenCount === 1);
+  await page.waitForFunction(() => globalThis.podmogaPreview.settingsOpenCount === 1);
   await page.evaluate(() => {
-    podmogaPreview.permissions.location = 'granted';
+    globalThis.podmogaPreview.permissions.location = 'granted';
     for (const value of ['hidden', 'visible']) {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });
       document.dispatchEvent(new Event('visibilitychange'));

@@ -68,7 +68,10 @@ test('vacancy search and map without location', async ({ openApp, t }) => {
   await captureScreen(page, 'search-filters-vacancies');
   await closeSheet(page, t('ui:close'));
 
-  await getPricePin(await openMap(page)).click();
+  const map = await openMap(page);
+  await expect(map.getByRole('button').first()).toBeVisible();
+  await page.evaluate(() => globalThis.podmogaPreview.zoomMap(1));
+  await expect(getPricePin(map)).toBeVisible();
   await captureScreen(page, 'map-vacancies-denied');
 });
 

@@ -16,7 +16,7 @@ import { TILE_SIZE } from './regions.js';
 /** At this zoom two neighbouring rounded points are about 90 pt apart. */
 const MAX_CLUSTER_ZOOM = 17;
 /** In points; about the width of a price pin. */
-const CLUSTER_RADIUS = 64;
+const CLUSTER_RADIUS = 56;
 
 function toFeature({ listing }, resultIndex) {
   const geometry = { type: 'Point', coordinates: [listing.lng, listing.lat] };

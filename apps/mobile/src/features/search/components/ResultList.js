@@ -1,5 +1,6 @@
 import { SEARCH_ORIGIN, SEARCH_PAGE_SIZE } from '@podmoga/domain';
 import { EmptyState, PagedList } from '@podmoga/mobile/core/components/index.js';
+import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,6 +40,7 @@ function PartialSearchState({ listingType, searchResults: { partialProgress, que
  */
 export function ResultList({ search, onChooseOrigin, onChooseSort }) {
   const { listingType } = search.criteria;
+  const isOnline = useIsOnline();
   const listRef = useRef(null);
   const [resultCount, setResultCount] = useState(SEARCH_PAGE_SIZE);
   const searchResults = useSearchResults(search, resultCount);
@@ -55,12 +57,13 @@ export function ResultList({ search, onChooseOrigin, onChooseSort }) {
   const partialState = partialProgress && (
     <PartialSearchState listingType={listingType} searchResults={searchResults} />
   );
+  const hasSummary = results ? !isEmpty : isOnline && !query.isError;
   const hasBanner = search.origin.fallbackReason !== null || outdatedSinceMs !== null;
-  const header = (hasBanner || !isEmpty) && (
+  const header = (hasBanner || hasSummary) && (
     <>
       <OriginBanner search={search} onChooseOrigin={onChooseOrigin} />
       <OutdatedBanner searchResults={searchResults} />
-      {!isEmpty && (
+      {hasSummary && (
         <ResultSummary search={search} totalCount={totalCount} onChooseSort={onChooseSort} />
       )}
     </>

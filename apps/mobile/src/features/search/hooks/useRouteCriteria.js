@@ -1,8 +1,7 @@
+import { SEARCHER_ROLE } from '@podmoga/domain';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-
-import { LISTING_TYPE_BY_ROLE } from '../searchSettings.js';
 
 /**
  * Applies the route's `criteria` parameter once, after switching to the role that it belongs to.
@@ -14,7 +13,7 @@ export function useRouteCriteria({ setCriteriaWithOrigin }) {
   const criteria = useRoute().params?.criteria;
 
   const applyCriteria = useEffectEvent(() => {
-    const role = user.roles.find((name) => LISTING_TYPE_BY_ROLE[name] === criteria.listingType);
+    const role = user.roles.find((name) => name === SEARCHER_ROLE[criteria.listingType]);
     if (role && role !== activeRole) {
       setActiveRole(role);
       return;

@@ -2,7 +2,7 @@ import { hashKey, skipToken, useQuery, useQueryClient } from '@tanstack/react-qu
 import { useEffect } from 'react';
 
 /** The most results kept for reading offline, for each role. */
-export const STORED_RESULT_LIMIT = 60;
+const STORED_RESULT_LIMIT = 60;
 
 const getQueryKey = (listingType) => ['storedSearchResults', listingType];
 
