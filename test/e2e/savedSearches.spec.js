@@ -14,7 +14,7 @@ test('an employer saves an empty search, is alerted of a new nanny and runs the 
 }) => {
   const employer = await factories.createEmployer();
   const page = await openApp({ user: employer });
-  await page.getByRole('radio', { name: 'Няни' }).click();
+  await page.getByRole('button', { name: 'Няни' }).click();
   await page.getByRole('button', { name: 'Сообщить, когда появятся' }).click();
   await expect(page.getByText('Сообщим о новых подходящих анкетах')).toBeVisible();
 
@@ -30,11 +30,11 @@ test('an employer saves an empty search, is alerted of a new nanny and runs the 
   await expect.poll(readAlertedWorkerIds).toEqual([nanny.uid]);
 
   await page.reload();
-  await page.getByRole('radio', { name: 'Уборка' }).click();
+  await page.getByRole('button', { name: 'Уборка' }).click();
   await openSavedSearches(page);
   await page.getByRole('button', { name: /^Няни/ }).click();
 
-  await expect(page.getByRole('button', { name: 'Няни', exact: true })).toBeChecked();
+  await expect(page.getByRole('button', { name: 'Убрать: Няни' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Марина/ })).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import { getSavedSearchFingerprint } from '@podmoga/domain';
 import { Button, IconButton, useToast } from '@podmoga/mobile/core/components/index.js';
+import { useRequestPushPermission } from '@podmoga/mobile/features/notifications/hooks/useRequestPushPermission.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCreateSavedSearch, useSavedSearches } from '../hooks/useSavedSearches.js';
@@ -7,13 +8,14 @@ import { useCreateSavedSearch, useSavedSearches } from '../hooks/useSavedSearche
 /**
  * Saves a search for alerts. Once it is saved, the button says so and opens the saved searches.
  * @param {{criteria: import('@podmoga/domain').SearchCriteria,
- *   variant?: 'empty' | 'inline' | 'icon'}} props `empty` is the large button of an empty result.
+ *   variant?: 'icon' | 'empty'}} props `empty` is the large button of an empty result.
  * @returns {import('react').ReactNode}
  */
-export function SaveSearchButton({ criteria, variant = 'inline' }) {
+export function SaveSearchButton({ criteria, variant = 'icon' }) {
   const { t } = useTranslation('savedSearches');
   const navigation = useNavigation();
   const toast = useToast();
+  const requestPushPermission = useRequestPushPermission();
   const { data: savedSearches = [] } = useSavedSearches();
   const { mutate, isPending } = useCreateSavedSearch();
   const fingerprint = getSavedSearchFingerprint(criteria);
@@ -23,7 +25,10 @@ export function SaveSearchButton({ criteria, variant = 'inline' }) {
 
   function saveSearch() {
     mutate(criteria, {
-      onSuccess: () => toast.show(t(`${criteria.listingType}.savedToast`)),
+      onSuccess() {
+        toast.show(t(`${criteria.listingType}.savedToast`));
+        requestPushPermission();
+      },
       onError: toast.showError,
     });
   }
@@ -33,7 +38,6 @@ export function SaveSearchButton({ criteria, variant = 'inline' }) {
     : { icon: 'bookmark-outline', label: t('save'), onPress: saveSearch, loading: isPending };
 
   if (variant === 'icon') return <IconButton {...props} tone="primary" />;
-  if (variant === 'inline') return <Button {...props} variant="text" size="small" />;
   const alertProps = !isSaved && { icon: 'notifications-outline', label: t('notifyMe') };
   return <Button {...props} {...alertProps} variant="tonal" />;
 }
