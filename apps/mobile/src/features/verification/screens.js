@@ -1,2 +1,4 @@
+import { VerificationScreen } from './screens/VerificationScreen.js';
+
 /** Stack screens by route name. */
-export const screens = {};
+export const screens = { Verification: VerificationScreen };

@@ -1,0 +1,149 @@
+import { VERIFICATION_PHOTO } from '@podmoga/domain';
+import { useAdapters } from '@podmoga/mobile/core/adapters/index.js';
+import {
+  Button,
+  EmptyState,
+  PermissionState,
+  Row,
+  Screen,
+  Text,
+} from '@podmoga/mobile/core/components/index.js';
+import { createStyles } from '@podmoga/mobile/core/theme/index.js';
+import { Image } from 'expo-image';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCameraPermission } from '../hooks/useCameraPermission.js';
+import { FramingGuide } from './FramingGuide.js';
+
+const CAMERA_STATUS = { STARTING: 'starting', READY: 'ready', FAILED: 'failed' };
+
+/** Takes a picture, and deletes its file unless the caller receives it through `acceptImage`. */
+function useCapturedImage(onAccept) {
+  const { imagePicker } = useAdapters();
+  const [image, setImage] = useState(null);
+  const acceptedImageRef = useRef(null);
+
+  useEffect(
+    () => () => {
+      if (image && image !== acceptedImageRef.current) imagePicker.deleteImage(image.uri);
+    },
+    [image, imagePicker],
+  );
+
+  function acceptImage() {
+    acceptedImageRef.current = image;
+    onAccept(image);
+  }
+  return { image, setImage, acceptImage };
+}
+
+/**
+ * The camera with a framing guide, then the picture with a choice to retake or keep it.
+ * @param {{photo: string, onAccept: (image: object) => void, onClose: () => void}} props `photo` is
+ *   a `VERIFICATION_PHOTO` value. The caller deletes the file of an accepted image.
+ * @returns {import('react').ReactNode}
+ */
+export function PhotoCapture({ photo, onAccept, onClose }) {
+  const { t } = useTranslation('verification');
+  const styles = useStyles();
+  const { camera, imagePicker } = useAdapters();
+  const isGranted = useCameraPermission();
+  const cameraRef = useRef(null);
+  const [cameraStatus, setCameraStatus] = useState(CAMERA_STATUS.STARTING);
+  const { image, setImage, acceptImage } = useCapturedImage(onAccept);
+  const screenProps = { title: t(`photo.${photo}.title`), onBack: onClose, offlineBanner: false };
+
+  async function takePicture() {
+    try {
+      const picture = await cameraRef.current.takePicture();
+      // The camera was closed during the capture, so nothing else will delete this file.
+      if (!cameraRef.current) await imagePicker.deleteImage(picture.uri);
+      else setImage(picture);
+    } catch {
+      setCameraStatus(CAMERA_STATUS.FAILED);
+    }
+  }
+
+  if (isGranted === false) {
+    return (
+      <Screen scroll {...screenProps}>
+        <PermissionState
+          icon="camera-outline"
+          title={t('camera.deniedTitle')}
+          message={t('camera.deniedMessage')}
+        />
+      </Screen>
+    );
+  }
+  if (cameraStatus === CAMERA_STATUS.FAILED) {
+    const restartCamera = () => setCameraStatus(CAMERA_STATUS.STARTING);
+    return (
+      <Screen scroll {...screenProps}>
+        <EmptyState
+          icon="camera-outline"
+          tone="error"
+          title={t('camera.failedTitle')}
+          message={t('camera.failedMessage')}
+          action={{ label: t('common:action.retry'), icon: 'refresh', onPress: restartCamera }}
+        />
+      </Screen>
+    );
+  }
+
+  const footer = image ? (
+    <Row>
+      <Button flex variant="tonal" label={t('camera.retake')} onPress={() => setImage(null)} />
+      <Button flex label={t('camera.accept')} onPress={acceptImage} />
+    </Row>
+  ) : (
+    <Button
+      icon="camera"
+      label={t('camera.takePicture')}
+      disabled={cameraStatus !== CAMERA_STATUS.READY}
+      onPress={takePicture}
+    />
+  );
+
+  return (
+    <Screen scroll footer={footer} {...screenProps}>
+      <View style={styles.viewfinder}>
+        {isGranted && (
+          <camera.CameraView
+            ref={cameraRef}
+            facing={photo === VERIFICATION_PHOTO.PASSPORT ? 'back' : 'front'}
+            onReady={() => setCameraStatus(CAMERA_STATUS.READY)}
+            onError={() => setCameraStatus(CAMERA_STATUS.FAILED)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {image ? (
+          <Image
+            accessible
+            accessibilityLabel={t('camera.picture')}
+            source={{ uri: image.uri }}
+            contentFit="contain"
+            cachePolicy="none"
+            style={styles.picture}
+          />
+        ) : (
+          <FramingGuide photo={photo} />
+        )}
+      </View>
+      <Text align="center" aria-live="polite">
+        {t(image ? `photo.${photo}.check` : `photo.${photo}.guide`)}
+      </Text>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius }) => ({
+  viewfinder: {
+    aspectRatio: 3 / 4,
+    borderRadius: radius.lg,
+    overflow: 'hidden',
+    backgroundColor: colors.media,
+  },
+  picture: { flex: 1, backgroundColor: colors.media },
+}));
