@@ -1,5 +1,6 @@
 import { storeCities } from '@podmoga/functions/core/storeCities.js';
 import { DEMO_CITIES } from './demo/cities.js';
+import { seedModeration } from './demo/seedModeration.js';
 import { seedTestLogins } from './demo/seedTestLogins.js';
 import { seedVacancies } from './demo/seedVacancies.js';
 import { seedWorkers } from './demo/seedWorkers.js';
@@ -26,4 +27,5 @@ export async function seedDemoData({ db, auth }) {
     DEMO_CITIES.map((demoCity) => seedCity(context, demoCity)),
   );
   await seedTestLogins(context, moscowData);
+  await seedModeration(context, moscowData);
 }
