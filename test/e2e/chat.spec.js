@@ -173,7 +173,13 @@ test.describe('in a conversation', () => {
     await expect(getMessage(page, GREETING)).toBeVisible();
     await expect(page.getByRole('textbox', { name: 'Сообщение' })).toHaveValue('Черновик');
     await expect(getMark(page, 'Да, ищу', 'Ждёт отправки')).toBeVisible();
+
+    const appUrl = page.url();
+    await page.goto('about:blank');
+    await page.unrouteAll();
     await setOffline(page, false);
+    await page.goto(appUrl);
+    await openThread(page, EMPLOYER_NAME);
     await expect(getMark(page, 'Да, ищу', 'Отправлено')).toBeVisible();
   });
 
@@ -188,6 +194,22 @@ test.describe('in a conversation', () => {
     await page.getByRole('button', { name: 'Повторить' }).click();
 
     await expect(getMark(page, 'Вы здесь?', 'Отправлено')).toBeVisible();
+  });
+
+  test('blocking makes the thread read-only until it is lifted', async ({ openChat, employer }) => {
+    const page = await openChat(employer);
+
+    await chooseThreadAction(page, 'Заблокировать');
+    const confirmation = page
+      .getByRole('dialog')
+      .filter({ hasText: 'Заблокировать этого человека?' });
+    await confirmation.getByRole('button', { name: 'Заблокировать' }).click();
+    await expect(page.getByRole('textbox', { name: 'Сообщение' })).toBeHidden();
+    await expect(page.getByRole('button', { name: 'Позвонить' })).toBeHidden();
+
+    await page.getByRole('button', { name: /в вашем чёрном списке/ }).click();
+    await sendMessage(page, 'Извините');
+    await expect(getMark(page, 'Извините', 'Отправлено')).toBeVisible();
   });
 
   test('the call button dials a worker who allows calls', async ({
@@ -221,6 +243,18 @@ test.describe('in a conversation', () => {
     );
     await expect(employerPage.getByText('мошенники')).toHaveCount(0);
   });
+});
+
+test('an employer starts a conversation from a profile', async ({ openApp, employer, worker }) => {
+  const employerPage = await openApp({ user: employer });
+  const workerPage = await openApp({ user: worker });
+
+  await employerPage.getByRole('button', { name: WORKER_NAME }).first().click();
+  await employerPage.getByRole('button', { name: 'Написать' }).click();
+  await sendMessage(employerPage, GREETING);
+
+  await openThread(workerPage, EMPLOYER_NAME);
+  await expect(getMessage(workerPage, GREETING)).toBeVisible();
 });
 
 test('scrolling up a long thread reaches the vacancy and the cover message', async ({

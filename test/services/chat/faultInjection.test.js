@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createRandom } from '@podmoga/dev-seed/demo/random.js';
 import { setUpBackend } from '@podmoga/test/support/backend.js';
 import { FAULT_NAMES, startFaultyDevice } from './faultyDevice.js';
 
@@ -7,20 +7,11 @@ const TRIGGER_CONCURRENCY = 20;
 
 const backend = setUpBackend();
 
-function createRandomSource(streamName) {
-  let index = 0;
-  return () => {
-    index += 1;
-    const digest = createHash('sha256').update(`${SEED}/${streamName}/${index}`).digest();
-    return digest.readUInt32BE() / 2 ** 32;
-  };
-}
-
 async function startSender(user, name, conversationId) {
   const device = await startFaultyDevice({
     userId: user.id,
     createClient: () => backend.createClient(user),
-    getRandom: createRandomSource(name),
+    random: createRandom(`${SEED}/${name}`),
   });
   const expectedTexts = [];
   async function sendMessages(count) {
@@ -37,13 +28,10 @@ async function startSender(user, name, conversationId) {
 
 /** Delivers every creation event twice, shuffled, several at a time. */
 async function replayTriggers(snapshots) {
-  const getRandom = createRandomSource('triggers');
-  const events = [...snapshots, ...snapshots]
-    .map(({ ref }) => ({ path: ref.path, order: getRandom() }))
-    .sort((first, second) => first.order - second.order);
+  const events = createRandom(SEED).pickItems([...snapshots, ...snapshots], snapshots.length * 2);
   while (events.length > 0) {
     const batch = events.splice(0, TRIGGER_CONCURRENCY);
-    await Promise.all(batch.map(({ path }) => backend.runTrigger('publishMessageChange', path)));
+    await Promise.all(batch.map(({ ref }) => backend.runTrigger('publishMessageChange', ref.path)));
   }
 }
 

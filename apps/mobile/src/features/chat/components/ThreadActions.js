@@ -1,5 +1,6 @@
 import { REPORT_TARGET_TYPE, ROLE } from '@podmoga/domain';
 import { ActionSheet, IconButton, useDisclosure } from '@podmoga/mobile/core/components/index.js';
+import { useBlockedUsers } from '@podmoga/mobile/features/blocking/hooks/useBlockedUsers.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCallUser } from '../hooks/useCallUser.js';
@@ -14,6 +15,7 @@ export function ThreadActions({ conversation, participant, isReadOnly }) {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const callUser = useCallUser();
+  const { getBlockAction } = useBlockedUsers();
   const menu = useDisclosure();
   if (participant.isDeleted || participant.isSuspended) return null;
 
@@ -43,6 +45,7 @@ export function ThreadActions({ conversation, participant, isReadOnly }) {
           targetId: participant.id,
         }),
     },
+    getBlockAction(participant.id),
   ];
 
   return (

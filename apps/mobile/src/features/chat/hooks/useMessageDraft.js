@@ -1,6 +1,7 @@
 import { LIMITS, messageTextSchema } from '@podmoga/domain';
 import { useToast } from '@podmoga/mobile/core/components/index.js';
 import { useStoredState } from '@podmoga/mobile/core/storage/index.js';
+import { useRequestPushPermission } from '@podmoga/mobile/features/notifications/hooks/useRequestPushPermission.js';
 import { useChatQueue } from './useChatQueue.js';
 
 /**
@@ -11,12 +12,14 @@ import { useChatQueue } from './useChatQueue.js';
 export function useMessageDraft(conversationId) {
   const queue = useChatQueue();
   const toast = useToast();
+  const requestPushPermission = useRequestPushPermission();
   const [text, setText] = useStoredState(`chatDraft/${conversationId}`, '');
 
   async function sendDraft() {
     setText('');
     try {
       await queue.enqueueMessage({ conversationId, text });
+      requestPushPermission();
     } catch (error) {
       setText((typedText) => text + typedText);
       toast.showError(error);

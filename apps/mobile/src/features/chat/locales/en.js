@@ -49,8 +49,6 @@ export const en = {
     invite: 'Invite to an interview',
     review: 'Write a review',
     reviewUnavailable: 'Available after the first message',
-    block: 'Block',
-    unblock: 'Unblock',
   },
   readOnly: {
     deleted: 'This account was deleted. You can only read the chat.',

@@ -1,4 +1,5 @@
 import { QueryBoundary, Screen } from '@podmoga/mobile/core/components/index.js';
+import { useBlockedUsers } from '@podmoga/mobile/features/blocking/hooks/useBlockedUsers.js';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageComposer } from '../components/MessageComposer.js';
@@ -15,13 +16,14 @@ import { useThread } from '../hooks/useThread.js';
 function OpenThread({ conversation }) {
   const listRef = useRef(null);
   const participant = useParticipant(conversation);
+  const { isBlocked, unblockUser } = useBlockedUsers();
   const thread = useThread(conversation.id);
   useMarkConversationRead(conversation, thread.items);
 
-  const isReadOnly = participant.isDeleted || participant.isSuspended;
+  const isReadOnly = participant.isDeleted || participant.isSuspended || isBlocked(participant.id);
   const parties = { conversation, participant, isReadOnly };
   const footer = isReadOnly ? (
-    <ReadOnlyNotice participant={participant} />
+    <ReadOnlyNotice participant={participant} onUnblock={() => unblockUser(participant.id)} />
   ) : (
     <MessageComposer
       conversationId={conversation.id}

@@ -10,26 +10,23 @@ import { collection, doc, limit, orderBy, query, where } from 'firebase/firestor
 /** @typedef {import('@podmoga/mobile/core/firebase/createFirebaseClient.js').FirebaseClient} FirebaseClient */
 /** @typedef {import('@podmoga/domain').Conversation} Conversation */
 
-/** Conversations per page of the inbox. */
-export const CONVERSATION_PAGE_SIZE = 20;
-
 /** The tab badge shows "9+" from here on, so more documents would change nothing. */
 const UNREAD_CONVERSATION_LIMIT = 10;
 
 /**
  * Listens to the most recently active conversations of a user.
  * @param {FirebaseClient} firebase
- * @param {{userId: string, pageCount: number}} request
+ * @param {{userId: string, itemLimit: number}} request
  * @param {(conversations: Conversation[]) => void} onData
  * @param {(error: Error) => void} [onError]
  * @returns {() => void} Stops listening.
  */
-export function subscribeToConversations({ firestore }, { userId, pageCount }, onData, onError) {
+export function subscribeToConversations({ firestore }, { userId, itemLimit }, onData, onError) {
   const inboxQuery = query(
     collection(firestore, COLLECTION.CONVERSATIONS),
     where('visibleTo', 'array-contains', userId),
     orderBy('updatedAt', 'desc'),
-    limit(pageCount * CONVERSATION_PAGE_SIZE),
+    limit(itemLimit),
   );
   return subscribeToQuery(inboxQuery, onData, onError);
 }

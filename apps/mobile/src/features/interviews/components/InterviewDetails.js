@@ -32,7 +32,7 @@ export function InterviewDetails({ interview, isActive = true }) {
       <Text variant="bodyStrong" bold tone={isActive ? 'default' : 'secondary'}>
         {formatCityDateTime(inviteAt, city)}
       </Text>
-      <DetailLine icon="location-outline" text={invitePlace} />
+      {invitePlace ? <DetailLine icon="location-outline" text={invitePlace} /> : null}
       {isInOtherZone && (
         <DetailLine icon="time-outline" text={t('localTime', { city: formatCityName(city) })} />
       )}

@@ -6,9 +6,6 @@ import { InterviewCard } from './InterviewCard.js';
 
 const SHOWN_COUNT = 2;
 
-/** Above `SHOWN_COUNT`, so that a later interview replaces one that ends while the tab is mounted. */
-const ITEM_LIMIT = 5;
-
 /**
  * The next interviews, for the My items tab. Renders nothing when there are none.
  * @returns {import('react').ReactNode}
@@ -16,7 +13,7 @@ const ITEM_LIMIT = 5;
 export function UpcomingInterviews() {
   const { t } = useTranslation('interviews');
   const navigation = useNavigation();
-  const { interviews } = useUpcomingInterviews(ITEM_LIMIT);
+  const { interviews } = useUpcomingInterviews();
   if (interviews.length === 0) return null;
   return (
     <Section

@@ -1,6 +1,7 @@
 import { useAdapters } from '@podmoga/mobile/core/adapters/index.js';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useStoredState } from '@podmoga/mobile/core/storage/index.js';
+import { useRequestPushPermission } from '@podmoga/mobile/features/notifications/hooks/useRequestPushPermission.js';
 import { useMutation } from '@tanstack/react-query';
 import { sendInvitation } from '../services/interviewService.js';
 
@@ -13,10 +14,14 @@ import { sendInvitation } from '../services/interviewService.js';
 export function useSendInvitation(target) {
   const firebase = useFirebase();
   const { system } = useAdapters();
+  const requestPushPermission = useRequestPushPermission();
   const [lastAttempt, setLastAttempt] = useStoredState(`invitation/${target.workerId}`, null);
   const { mutateAsync } = useMutation({
     mutationFn: (invitation) => sendInvitation(firebase, invitation),
-    onSuccess: () => setLastAttempt(null),
+    onSuccess() {
+      setLastAttempt(null);
+      requestPushPermission();
+    },
   });
 
   return function submitInvitation({ date, time, place }) {

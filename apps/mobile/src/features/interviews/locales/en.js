@@ -18,7 +18,7 @@ export const en = {
   },
   form: {
     title: 'Invitation',
-    description: 'Gets the invitation in your chat and replies there',
+    description: 'Gets the invitation in your chat',
     date: 'Date',
     time: 'Time',
     place: 'Place',

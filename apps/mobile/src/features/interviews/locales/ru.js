@@ -1,7 +1,7 @@
 /** Russian texts. */
 export const ru = {
   interview: 'Собеседование',
-  localTime: 'Время местное, {{city}}',
+  localTime: 'Местное время: {{city}}',
   status: {
     pending: 'Ждёт ответа',
     accepted: 'Принято',
@@ -18,7 +18,7 @@ export const ru = {
   },
   form: {
     title: 'Приглашение',
-    description: 'Получит приглашение в чате и ответит там же',
+    description: 'Получит приглашение в чате',
     date: 'Дата',
     time: 'Время',
     place: 'Место',

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { InterviewCard } from '../components/InterviewCard.js';
 import { useUpcomingInterviews } from '../hooks/useUpcomingInterviews.js';
 
-const ITEM_LIMIT = 50;
-
 /**
  * The user's upcoming interviews in both roles, soonest first.
  * @param {{navigation: object}} props
@@ -12,7 +10,7 @@ const ITEM_LIMIT = 50;
  */
 export function InterviewsScreen({ navigation }) {
   const { t } = useTranslation('interviews');
-  const { query, interviews } = useUpcomingInterviews(ITEM_LIMIT);
+  const { query, interviews } = useUpcomingInterviews();
   return (
     <Screen title={t('list.title')}>
       <PagedList
