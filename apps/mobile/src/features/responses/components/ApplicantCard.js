@@ -51,7 +51,7 @@ export function ApplicantCard({ response, vacancy, profile }) {
 
   function openProfile() {
     markViewed();
-    navigation.navigate('WorkerProfile', { workerId: response.workerId });
+    navigation.navigate('WorkerProfile', { workerId: response.workerId, vacancyId: vacancy.id });
   }
 
   return (

@@ -56,7 +56,7 @@ describe('VacancyResponsesScreen', () => {
 
     fireEvent.press(screen.getByText('Живу рядом'));
 
-    expect(onNavigate).toHaveBeenCalledWith('WorkerProfile', { workerId: 'w1' });
+    expect(onNavigate).toHaveBeenCalledWith('WorkerProfile', { workerId: 'w1', vacancyId: 'v1' });
     await waitFor(() =>
       expect(setResponseStatus).toHaveBeenCalledWith({ responseId: 'v1_w1', status: 'viewed' }),
     );

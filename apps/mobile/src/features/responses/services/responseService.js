@@ -1,7 +1,6 @@
 import { COLLECTION, getResponseId } from '@podmoga/domain';
 import {
   callFunction,
-  readDocumentsByIds,
   readQuery,
   subscribeToDocument,
   subscribeToQuery,
@@ -93,14 +92,17 @@ export async function readRespondedVacancyIds(firebase, vacancyIds) {
 
 /**
  * @param {FirebaseClient} firebase
- * @param {string[]} workerIds
+ * @param {string[]} workerIds From 1 to 30 ids.
  * @returns {Promise<object[]>} The profiles that are published and not hidden.
  */
 export function readApplicantProfiles({ firestore }, workerIds) {
   const visibleProfilesQuery = query(
     collection(firestore, COLLECTION.WORKER_PROFILES),
+    // With `documentId()` the rules check each named profile, so one unavailable fails them all.
+    where('userId', 'in', workerIds),
     where('published', '==', true),
     where('hidden', '==', false),
+    limit(workerIds.length),
   );
-  return readDocumentsByIds(visibleProfilesQuery, workerIds);
+  return readQuery(visibleProfilesQuery);
 }

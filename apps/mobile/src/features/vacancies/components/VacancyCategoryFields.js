@@ -43,7 +43,7 @@ export function VacancyCategoryFields({ hasTemplates }) {
   const { t } = useTranslation('vacancies');
   const confirm = useConfirm();
   const { categories } = useTheme();
-  const { getValues, setValue, formState } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const category = useWatch({ name: 'category' });
   const options = Object.values(CATEGORY).map((value) => ({
     value,
@@ -66,8 +66,7 @@ export function VacancyCategoryFields({ hasTemplates }) {
         confirmLabel: t('editor.replace'),
       }));
     if (!isConfirmed) return;
-    const fillField = (name, value) =>
-      setValue(name, value, { shouldValidate: formState.isSubmitted });
+    const fillField = (name, value) => setValue(name, value, { shouldValidate: true });
     TEXT_FIELD_NAMES.forEach((name) => fillField(name, t(`templates.${id}.${name}`)));
     fillField('schedule', schedule);
     // An amount that is already typed keeps its unit.

@@ -13,10 +13,8 @@ import { useFormat } from '@podmoga/mobile/core/format/index.js';
 import { useTranslation } from 'react-i18next';
 import { VacancyTags } from './VacancyTags.js';
 
-function EmployerCard({ vacancy }) {
+function EmployerCard({ vacancy: { employerName, verified } }) {
   const { t } = useTranslation('vacancies');
-  const { formatRelativeTime } = useFormat();
-  const { employerName, verified, publishedAt } = vacancy;
   return (
     <Card>
       <Row gap="md">
@@ -24,11 +22,6 @@ function EmployerCard({ vacancy }) {
         <Column gap="xs" flex>
           <Text variant="cardTitle">{employerName}</Text>
           {verified ? <VerifiedBadge labelled label={t('detail.verified')} /> : null}
-          {publishedAt ? (
-            <Text variant="secondary" tone="secondary">
-              {t('detail.published', { time: formatRelativeTime(publishedAt) })}
-            </Text>
-          ) : null}
         </Column>
       </Row>
     </Card>
@@ -42,8 +35,9 @@ function EmployerCard({ vacancy }) {
  */
 export function VacancyDetails({ vacancy, distanceKm }) {
   const { t } = useTranslation('vacancies');
-  const { formatCityName, formatPay } = useFormat();
-  const { title, description, budget, currency, budgetUnit, cityId } = vacancy;
+  const { formatCityName, formatPay, formatRelativeTime } = useFormat();
+  const { title, description, budget, currency, budgetUnit, cityId, publishedAt } = vacancy;
+  const byline = [formatCityName(getCity(cityId)), publishedAt && formatRelativeTime(publishedAt)];
   const category = vacancy.category ?? CATEGORY.OTHER;
   return (
     <>
@@ -53,7 +47,7 @@ export function VacancyDetails({ vacancy, distanceKm }) {
           <Column gap="none" flex>
             <Text variant="bodyStrong">{t(`common:category.${category}`)}</Text>
             <Text variant="secondary" tone="secondary">
-              {formatCityName(getCity(cityId))}
+              {byline.filter(Boolean).join(' · ')}
             </Text>
           </Column>
         </Row>

@@ -3,6 +3,7 @@ import { Banner, Card } from '@podmoga/mobile/core/components/index.js';
 import { FormTextField } from '@podmoga/mobile/core/forms/index.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 function DiscriminationHint() {
   const { t } = useTranslation('vacancies');
@@ -40,8 +41,12 @@ export function VacancyTextFields() {
         placeholder={t('editor.descriptionPlaceholder')}
         hint={t('editor.descriptionHint', { min: LIMITS.VACANCY_DESCRIPTION_MIN_LENGTH })}
         counterLimit={LIMITS.VACANCY_DESCRIPTION_MAX_LENGTH}
+        style={styles.description}
       />
       <DiscriminationHint />
     </Card>
   );
 }
+
+// A template's description fits without scrolling.
+const styles = StyleSheet.create({ description: { minHeight: 168 } });

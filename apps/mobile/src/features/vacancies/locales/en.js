@@ -123,7 +123,6 @@ export const en = {
     description: 'Description',
     employer: 'Employer',
     verified: 'Identity verified',
-    published: 'Published {{time}}',
     block: 'Block employer',
     unblock: 'Unblock employer',
     blocked: 'You have blocked this employer, so you cannot respond.',

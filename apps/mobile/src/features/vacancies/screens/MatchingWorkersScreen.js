@@ -28,7 +28,9 @@ function MatchingWorkerList({ vacancy, header }) {
           worker={listing}
           // Without a pin the search measures from the city centre, which is not the workplace.
           distanceKm={vacancy.lat === null ? null : distanceKm}
-          onPress={() => navigation.navigate('WorkerProfile', { workerId: listing.id })}
+          onPress={() =>
+            navigation.navigate('WorkerProfile', { workerId: listing.id, vacancyId: vacancy.id })
+          }
         />
       )}
       empty={

@@ -1,5 +1,5 @@
 import { ROLE } from '@podmoga/domain';
-import { ListGroup, ListRow, Screen } from '@podmoga/mobile/core/components/index.js';
+import { Chip, ChipRow, Screen } from '@podmoga/mobile/core/components/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { UpcomingInterviews } from '@podmoga/mobile/features/interviews/components/UpcomingInterviews.js';
 import { MyProfileCard } from '@podmoga/mobile/features/profile/components/MyProfileCard.js';
@@ -17,24 +17,24 @@ export function MyItemsScreen({ navigation }) {
   const isWorker = useSession().activeRole === ROLE.WORKER;
   const List = isWorker ? MyResponseList : MyVacancyList;
 
-  function renderLink(routeName, icon, title) {
-    return <ListRow icon={icon} title={title} onPress={() => navigation.navigate(routeName)} />;
+  function renderLink(routeName, icon, label) {
+    return <Chip icon={icon} label={label} onPress={() => navigation.navigate(routeName)} />;
   }
 
   const header = (
     <>
       {isWorker ? <MyProfileCard /> : null}
       <UpcomingInterviews />
-      <ListGroup>
-        {renderLink('Favorites', 'heart-outline', t('myItems.favorites'))}
-        {renderLink('SavedSearches', 'notifications-outline', t('myItems.savedSearches'))}
-        {isWorker && renderLink('MyReviews', 'star-outline', t('myItems.reviews'))}
-      </ListGroup>
     </>
   );
 
   return (
     <Screen large title={t('myItems.title')}>
+      <ChipRow>
+        {renderLink('Favorites', 'heart-outline', t('myItems.favorites'))}
+        {renderLink('SavedSearches', 'notifications-outline', t('myItems.savedSearches'))}
+        {isWorker && renderLink('MyReviews', 'star-outline', t('myItems.reviews'))}
+      </ChipRow>
       <List header={header} />
     </Screen>
   );
