@@ -8,8 +8,8 @@ import {
   renameCertificate,
 } from '@podmoga/mobile/features/profile/services/certificateService.js';
 import {
-  readWorkerProfile,
   saveProfile,
+  subscribeToProfile,
   updateProfile,
 } from '@podmoga/mobile/features/profile/services/profileService.js';
 import { setUpBackend } from '@podmoga/test/support/backend.js';
@@ -38,6 +38,16 @@ async function saveForm({ firebase, worker }, fields) {
   return saveProfile(firebase, worker.profile, values);
 }
 
+async function readProfileAsEmployer(workerId) {
+  const firebase = await createClient(await createEmployer());
+  let unsubscribe;
+  const profile = await new Promise((resolve, reject) => {
+    unsubscribe = subscribeToProfile(firebase, workerId, resolve, reject);
+  });
+  unsubscribe();
+  return profile;
+}
+
 function readProfileAddress({ firebase, worker }) {
   return readAddress(firebase, { userId: worker.id, addressId: 'profile' });
 }
@@ -52,10 +62,7 @@ it('shows others a rounded pin and no address', async () => {
   const owner = await signInWorker();
   await saveForm(owner, { point: { lat: 55.75849, lng: 37.61251 } });
 
-  const profile = await readWorkerProfile(
-    await createClient(await createEmployer()),
-    owner.worker.id,
-  );
+  const profile = await readProfileAsEmployer(owner.worker.id);
 
   expect(profile).toMatchObject({ lat: 55.758, lng: 37.613, hasAddress: true });
   expect(JSON.stringify(profile)).not.toContain(ADDRESS);
@@ -103,7 +110,7 @@ it('stores nothing when the rules refuse to publish without a photo', async () =
 it('gives others no profile once it is unpublished', async () => {
   const { firebase, worker } = await signInWorker();
   await updateProfile(firebase, worker.id, { published: false });
-  expect(await readWorkerProfile(await createClient(await createEmployer()), worker.id)).toBeNull();
+  expect(await readProfileAsEmployer(worker.id)).toBeNull();
 });
 
 it('shows others the remaining certificates, oldest first', async () => {

@@ -1,6 +1,7 @@
 import { ROLE } from '@podmoga/domain';
 import { Banner, Button, IconButton, Row } from '@podmoga/mobile/core/components/index.js';
 import { usePublicUser, useSession } from '@podmoga/mobile/core/session/index.js';
+import { useBlockedUsers } from '@podmoga/mobile/features/blocking/hooks/useBlockedUsers.js';
 import { useCallUser } from '@podmoga/mobile/features/chat/hooks/useCallUser.js';
 import { useOpenConversation } from '@podmoga/mobile/features/chat/hooks/useOpenConversation.js';
 import { useNavigation } from '@react-navigation/native';
@@ -49,11 +50,16 @@ export function WorkerActions({ workerId, vacancyId }) {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const { user } = useSession();
+  const { isBlocked, unblockUser } = useBlockedUsers();
 
   if (workerId === user.id) {
     return (
       <Button icon="pencil" label={t('edit')} onPress={() => navigation.replace('ProfileEditor')} />
     );
+  }
+  if (isBlocked(workerId)) {
+    const action = { label: t('blocking:unblock'), onPress: () => unblockUser(workerId) };
+    return <Banner tone="neutral" icon="ban-outline" message={t('view.blocked')} action={action} />;
   }
   if (!user.roles.includes(ROLE.EMPLOYER)) {
     const openAccount = () => navigation.popTo('Home', { screen: 'Account' });

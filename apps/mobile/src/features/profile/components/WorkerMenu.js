@@ -1,6 +1,7 @@
 import { LISTING_TYPE, REPORT_TARGET_TYPE, ROLE } from '@podmoga/domain';
 import { ActionSheet, IconButton, useDisclosure } from '@podmoga/mobile/core/components/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
+import { useBlockedUsers } from '@podmoga/mobile/features/blocking/hooks/useBlockedUsers.js';
 import { FavoriteButton } from '@podmoga/mobile/features/favorites/components/FavoriteButton.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,7 @@ export function WorkerMenu({ worker }) {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const { user } = useSession();
+  const { getBlockAction } = useBlockedUsers();
   const { open, sheetProps } = useDisclosure();
   const reportTarget = { targetType: REPORT_TARGET_TYPE.PROFILE, targetId: worker.id };
 
@@ -28,6 +30,7 @@ export function WorkerMenu({ worker }) {
       icon: 'flag-outline',
       onPress: () => navigation.navigate('CreateReport', reportTarget),
     },
+    getBlockAction(worker.id),
   ];
 
   return (

@@ -1,5 +1,6 @@
 import { useConfirm, useToast } from '@podmoga/mobile/core/components/index.js';
 import { usePublicUser, useSession } from '@podmoga/mobile/core/session/index.js';
+import { useRequestPushPermission } from '@podmoga/mobile/features/notifications/hooks/useRequestPushPermission.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +19,7 @@ export function useProfileActions(profile, { submitForm, resetForm }) {
   const toast = useToast();
   const { user } = useSession();
   const publicUser = usePublicUser(user.id);
+  const requestPushPermission = useRequestPushPermission();
   const saveMutation = useSaveProfile(profile);
   const updateMutation = useUpdateProfile();
 
@@ -55,6 +57,7 @@ export function useProfileActions(profile, { submitForm, resetForm }) {
     return saveForm(true, () => {
       toast.show(t('editor.published'));
       navigation.goBack();
+      requestPushPermission();
     });
   }
 

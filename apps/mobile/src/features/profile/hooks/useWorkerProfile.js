@@ -5,43 +5,34 @@ import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { readAddress } from '@podmoga/mobile/features/location/services/addressService.js';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import {
-  readWorkerProfile,
-  saveProfile,
-  subscribeToProfile,
-  updateProfile,
-} from '../services/profileService.js';
+import { saveProfile, subscribeToProfile, updateProfile } from '../services/profileService.js';
 
 const ADDRESS_QUERY_KEY = ['address', PROFILE_ADDRESS_ID];
 
 /**
+ * A profile, kept current because the server changes its badge, photo and rating. The user's own
+ * is also available offline.
  * @param {string} workerId
+ * @param {{enabled?: boolean}} [options]
  * @returns {import('@tanstack/react-query').UseQueryResult} `null` data when it is unavailable.
  */
-export function useWorkerProfile(workerId) {
+export function useWorkerProfile(workerId, { enabled = true } = {}) {
   const firebase = useFirebase();
-  return useQuery({
+  const { userId } = useSession();
+  return useLiveQuery({
     queryKey: ['workerProfile', workerId],
-    queryFn: () => readWorkerProfile(firebase, workerId),
-    // The badge, the photo and the rating change on the server, so each visit reads again.
-    staleTime: 0,
+    subscribe: (onData, onError) => subscribeToProfile(firebase, workerId, onData, onError),
+    enabled,
+    meta: { persist: workerId === userId },
   });
 }
 
 /**
- * The signed-in worker's profile, kept current and available offline.
  * @param {{enabled?: boolean}} [options]
- * @returns {import('@tanstack/react-query').UseQueryResult}
+ * @returns {import('@tanstack/react-query').UseQueryResult} The signed-in worker's profile.
  */
-export function useMyProfile({ enabled = true } = {}) {
-  const firebase = useFirebase();
-  const { userId } = useSession();
-  return useLiveQuery({
-    queryKey: ['workerProfile', userId, 'live'],
-    subscribe: (onData, onError) => subscribeToProfile(firebase, userId, onData, onError),
-    enabled,
-    meta: { persist: true },
-  });
+export function useMyProfile(options) {
+  return useWorkerProfile(useSession().userId, options);
 }
 
 /**

@@ -149,8 +149,6 @@ export const en = {
     call: 'Call',
     invite: 'Invite to an interview',
     review: 'Write a review',
-    block: 'Block',
-    unblock: 'Unblock',
     blocked: 'You have blocked this person.',
     employersOnly: 'Only employers can write to helpers.',
     toAccount: 'Add the role under Account',

@@ -15,7 +15,7 @@ function renderEditor({ profile: profileFields, ...options } = {}) {
   return renderScreen(ProfileEditorScreen, {
     user: WORKER,
     queryData: [
-      [['workerProfile', WORKER.id, 'live'], { ...newProfile, id: WORKER.id, ...profileFields }],
+      [['workerProfile', WORKER.id], { ...newProfile, id: WORKER.id, ...profileFields }],
       [['address', 'profile'], ''],
       [['certificates', WORKER.id], []],
     ],

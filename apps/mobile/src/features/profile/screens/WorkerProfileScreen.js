@@ -7,6 +7,7 @@ import {
 } from '@podmoga/mobile/core/components/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
+import { ProfileReviews } from '@podmoga/mobile/features/reviews/components/ProfileReviews.js';
 import { useListingDistance } from '@podmoga/mobile/features/search/hooks/useListingDistance.js';
 import { useSearch } from '@podmoga/mobile/features/search/hooks/useSearch.js';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,11 @@ function ProfileBody({ worker, isOwn }) {
   return (
     <>
       {isOwn && <OwnerBanner worker={worker} />}
-      <WorkerDetails worker={worker} distance={distance} />
+      <WorkerDetails
+        worker={worker}
+        distance={distance}
+        reviews={<ProfileReviews worker={worker} />}
+      />
     </>
   );
 }

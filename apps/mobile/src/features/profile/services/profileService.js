@@ -1,9 +1,5 @@
 import { buildProfileFields, COLLECTION, PROFILE_ADDRESS_ID } from '@podmoga/domain';
-import {
-  awaitWrite,
-  readDocument,
-  subscribeToDocument,
-} from '@podmoga/mobile/core/firebase/index.js';
+import { awaitWrite, subscribeToDocument } from '@podmoga/mobile/core/firebase/index.js';
 import { addAddressWrite } from '@podmoga/mobile/features/location/services/addressService.js';
 import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore';
 
@@ -15,17 +11,9 @@ function getProfileReference({ firestore }, userId) {
 
 /**
  * @param {object} firebase
- * @param {string} workerId
- * @returns {Promise<WorkerProfile | null>} `null` when it is deleted, unpublished or hidden.
- */
-export function readWorkerProfile(firebase, workerId) {
-  return readDocument(getProfileReference(firebase, workerId));
-}
-
-/**
- * @param {object} firebase
  * @param {string} userId
- * @param {(profile: WorkerProfile | null) => void} onData
+ * @param {(profile: WorkerProfile | null) => void} onData `null` when it is deleted, or
+ *   another user's and unpublished or hidden.
  * @param {(error: Error) => void} [onError]
  * @returns {() => void} Stops listening.
  */
