@@ -111,6 +111,27 @@ test('the app opens with the stored account when no server answers', async ({
   await expect(page.getByText('Асель')).toBeVisible();
 });
 
+test('the app opens while the session check hangs, and goes online after it', async ({
+  factories,
+  openApp,
+}) => {
+  const page = await openAccount(openApp, await factories.createWorker());
+  let releaseCheck;
+  const release = new Promise((resolve) => (releaseCheck = resolve));
+  await page.route(/accounts:lookup/, async (route) => {
+    await release;
+    await route.continue();
+  });
+
+  await page.reload();
+
+  for (const name of ['Моё', 'Чаты', 'Аккаунт']) await page.getByRole('tab', { name }).click();
+  await expect(page.getByText('Помощник · ')).toBeVisible();
+  await expect(page.getByText('Нет соединения').last()).toBeVisible();
+  releaseCheck();
+  await expect(page.getByText('Нет соединения')).toHaveCount(0);
+});
+
 test('signing out erases the stored data', async ({ factories, openApp }) => {
   const employer = await factories.createEmployer();
   const page = await openAccount(openApp, employer);

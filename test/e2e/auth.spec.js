@@ -2,7 +2,7 @@ import { createId } from '@podmoga/dev-seed/factories.js';
 import { getCodeReference } from '@podmoga/functions/features/auth/signInCodes.js';
 import { DEV_SETTINGS } from '@podmoga/dev-functions/settings.js';
 import { expect, getSignInCode, test } from '@podmoga/test/e2e/support/index.js';
-import { enterCode, fillWelcomeForm, requestCode } from './support/signInSteps.js';
+import { chooseRole, enterCode, fillWelcomeForm, requestCode } from './support/signInSteps.js';
 
 const createEmail = () => `${createId()}@example.com`;
 const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
@@ -10,15 +10,6 @@ const getAccountTab = (page) => page.getByRole('tab', { name: 'Аккаунт' }
 
 function updateStoredCode(db, email, fields) {
   return getCodeReference({ db, settings: DEV_SETTINGS }, { value: email }).update(fields);
-}
-
-async function chooseRole(page, { role, name, city }) {
-  await page.getByRole('checkbox', { name: role }).click();
-  await page.getByRole('textbox', { name: 'Имя' }).fill(name);
-  await page.getByRole('button', { name: /^Город/ }).click();
-  await page.getByRole('textbox', { name: 'Название города' }).fill(city.searchText);
-  await page.getByRole('radio', { name: city.name }).click();
-  await page.getByRole('button', { name: 'Продолжить' }).click();
 }
 
 test('acceptance 1: a new worker in Moscow gets an empty profile editor', async ({ openApp }) => {

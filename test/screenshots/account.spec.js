@@ -17,9 +17,18 @@ async function openAccount({ openApp, t }, user) {
   return page;
 }
 
+function isOpaque(element) {
+  for (let node = element; node; node = node.parentElement) {
+    if (getComputedStyle(node).opacity !== '1') return false;
+  }
+  return true;
+}
+
 async function captureDialog(page, name) {
-  // A click waits until its target has stopped moving.
-  await page.getByRole('dialog').last().getByRole('heading').first().click();
+  const heading = page.getByRole('dialog').last().getByRole('heading').first();
+  // A click waits until its target has stopped moving; a fade needs its own check.
+  await heading.click();
+  await expect.poll(() => heading.evaluate(isOpaque)).toBe(true);
   await captureScreen(page, name);
 }
 
@@ -74,6 +83,7 @@ test('code entry and role choice', async ({ openApp, t }) => {
 
 test('account', async ({ openApp, t }) => {
   const page = await openAccount({ openApp, t }, TEST_LOGINS.worker);
+  await expect(page.getByText(t('ui:verified')).last()).toBeVisible();
   await captureScreen(page, 'account');
 
   await page.getByRole('button', { name: t('account:deleteAccount') }).scrollIntoViewIfNeeded();

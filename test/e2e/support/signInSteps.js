@@ -35,3 +35,18 @@ export async function requestCode(page, contact) {
 export function enterCode(page, code) {
   return page.getByRole('textbox', { name: /Код из 6 цифр|6-digit code/ }).fill(code);
 }
+
+/**
+ * Completes the role choice, in Russian.
+ * @param {Page} page
+ * @param {{role: string, name: string, city: {searchText: string, name: string}}} choice `role` is the option's title.
+ * @returns {Promise<void>}
+ */
+export async function chooseRole(page, { role, name, city }) {
+  await page.getByRole('checkbox', { name: role }).click();
+  await page.getByRole('textbox', { name: 'Имя' }).fill(name);
+  await page.getByRole('button', { name: /^Город/ }).click();
+  await page.getByRole('textbox', { name: 'Название города' }).fill(city.searchText);
+  await page.getByRole('radio', { name: city.name }).click();
+  await page.getByRole('button', { name: 'Продолжить' }).click();
+}

@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase/app';
-import { initializeAuth } from 'firebase/auth';
+import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
@@ -18,7 +18,12 @@ import { getFunctions } from 'firebase/functions';
  * @param {string} [settings.appName] Distinguishes several clients in one process.
  * @returns {FirebaseClient}
  */
-export function createFirebaseClient({ options, region, authPersistence, appName }) {
+export function createFirebaseClient({
+  options,
+  region,
+  authPersistence = inMemoryPersistence,
+  appName,
+}) {
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),

@@ -5,7 +5,7 @@ const subscribe = (listener) => onlineManager.subscribe(listener);
 const getIsOnline = () => onlineManager.isOnline();
 
 /**
- * @returns {boolean} Whether the network adapter reports a connection.
+ * @returns {boolean} Whether the device has a connection and Auth has restored the session.
  */
 export function useIsOnline() {
   return useSyncExternalStore(subscribe, getIsOnline);

@@ -1,28 +1,13 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useFirebase } from '../firebase/hooks.js';
 import { withTimeout } from '../firebase/index.js';
 import { QueryProvider } from '../query/index.js';
-import { createUserStorage, eraseOtherUsersData, UserStorageContext } from '../storage/index.js';
-import { endSession, subscribeToUserId } from './sessionService.js';
+import { UserStorageContext } from '../storage/index.js';
+import { endSession } from './sessionService.js';
+import { useAccount } from './useAccount.js';
 import { UserProvider } from './UserProvider.js';
 
 const SIGN_OUT_TASK_TIMEOUT_MS = 3000;
-
-/** Follows the signed-in account, and erases the stored data of every other one. */
-function useAccount() {
-  const firebase = useFirebase();
-  const [account, setAccount] = useState(null);
-  useEffect(() => {
-    let storage;
-    return subscribeToUserId(firebase, (userId) => {
-      storage?.close();
-      storage = createUserStorage(userId);
-      setAccount({ userId, storage });
-      eraseOtherUsersData(userId);
-    });
-  }, [firebase]);
-  return account;
-}
 
 function useSignOut() {
   const firebase = useFirebase();

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const KEY_PREFIX = 'user:';
+const GUEST_ID = 'guest';
 
 /**
  * JSON values of one user on this device.
@@ -13,7 +14,7 @@ const KEY_PREFIX = 'user:';
  */
 
 function getUserPrefix(userId) {
-  return `${KEY_PREFIX}${userId ?? 'guest'}:`;
+  return `${KEY_PREFIX}${userId ?? GUEST_ID}:`;
 }
 
 /**
@@ -45,6 +46,15 @@ export function createUserStorage(userId) {
       isClosed = true;
     },
   };
+}
+
+/**
+ * @returns {Promise<string | null>} The user whose data is on this device.
+ */
+export async function findStoredUserId() {
+  const keys = await AsyncStorage.getAllKeys();
+  const userIds = keys.filter((key) => key.startsWith(KEY_PREFIX)).map((key) => key.split(':')[1]);
+  return userIds.find((userId) => userId !== GUEST_ID) ?? null;
 }
 
 /**

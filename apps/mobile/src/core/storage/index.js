@@ -1,3 +1,3 @@
-export { createUserStorage, eraseOtherUsersData } from './createUserStorage.js';
+export { createUserStorage, eraseOtherUsersData, findStoredUserId } from './createUserStorage.js';
 export { useStoredState } from './useStoredState.js';
 export { UserStorageContext, useUserStorage } from './useUserStorage.js';

@@ -12,7 +12,7 @@ export const en = {
   error: {
     unauthenticated: 'Your session has ended. Please sign in again.',
     account_blocked:
-      'This account is blocked for breaking the terms of service. If this is a mistake, write to support.',
+      'This account is blocked for breaking the terms of service. You can dispute this decision.',
     role_required: 'This action is not available in your role. You can manage roles under Account.',
     forbidden: 'This action is not available right now. Refresh the screen and try again.',
     not_found: 'We could not find this. It may have been deleted.',

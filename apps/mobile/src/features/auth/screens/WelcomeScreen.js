@@ -100,7 +100,7 @@ export function WelcomeScreen({ navigation }) {
           <Text tone="secondary">{t('welcome.tagline')}</Text>
         </Column>
         {signOutReason && request.isIdle ? <SignOutNotice reason={signOutReason} /> : null}
-        <Column gap="xs">
+        <Column gap="sm">
           <FormTextField
             name="phoneOrEmail"
             label={t('welcome.contact')}
@@ -115,11 +115,9 @@ export function WelcomeScreen({ navigation }) {
             <ConsentCheckbox name="acceptsTerms" documentId="terms" />
             <ConsentCheckbox name="acceptsDataProcessing" documentId="dataConsent" />
           </Column>
-          <Column gap="sm">
-            <AuthErrorBanner error={request.error} />
-            <RequestCodeButton request={request} onPress={submitForm} />
-            <LanguageButton />
-          </Column>
+          <AuthErrorBanner error={request.error} />
+          <RequestCodeButton request={request} onPress={submitForm} />
+          <LanguageButton />
         </Column>
       </Screen>
     </Form>
