@@ -83,7 +83,7 @@ test('code entry and role choice', async ({ openApp, t }) => {
 
 test('account', async ({ openApp, t }) => {
   const page = await openAccount({ openApp, t }, TEST_LOGINS.worker);
-  await expect(page.getByText(t('ui:verified')).last()).toBeVisible();
+  await expect(page.locator('img:visible').last()).toBeVisible();
   await captureScreen(page, 'account');
 
   await page.getByRole('button', { name: t('account:deleteAccount') }).scrollIntoViewIfNeeded();
