@@ -83,6 +83,8 @@ export default defineConfig([
   },
   // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
   { files: ['test/e2e/support/**'], rules: { 'no-empty-pattern': 'off' } },
+  // The entries of a text table are templates, documented once above the table.
+  { files: ['shared/domain/src/notifications/texts/*'], rules: { 'jsdoc/require-jsdoc': 'off' } },
   restrictImports(['apps/**'], []),
   restrictImports(['shared/**'], [REACT, OUTSIDE_DOMAIN]),
   restrictImports(['apps/*/src/core/**'], [FEATURE]),
