@@ -6,6 +6,7 @@ import {
   useDisclosure,
 } from '@podmoga/mobile/core/components/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
+import { NotificationBell } from '@podmoga/mobile/features/notifications/components/NotificationBell.js';
 import { hashKey } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -37,13 +38,16 @@ export function SearchScreen() {
       title={t(`title.${criteria.listingType}`)}
       overline={<AreaButton search={search} onPress={areaSheet.open} />}
       actions={
-        <IconButton
-          variant="bordered"
-          icon="options-outline"
-          label={t('filter.title')}
-          count={getActiveSearchFilters(criteria).length}
-          onPress={filterSheet.open}
-        />
+        <>
+          <NotificationBell />
+          <IconButton
+            variant="bordered"
+            icon="options-outline"
+            label={t('filter.title')}
+            count={getActiveSearchFilters(criteria).length}
+            onPress={filterSheet.open}
+          />
+        </>
       }
     >
       <FilterChips search={search} style={styles.chips} />
