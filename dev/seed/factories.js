@@ -92,6 +92,7 @@ export function createFactories({ db, auth, clock = Date, cityId = DEFAULT_CITY_
   function createVacancy(employer, { id = createId(), ...fields } = {}) {
     const vacancy = buildVacancy({
       employerId: employer.id,
+      vacancyId: id,
       employerName: employer.displayName,
       cityId: employer.cityId,
       now: getNow(),

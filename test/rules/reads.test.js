@@ -1,4 +1,13 @@
-import { collection, doc, getDoc, getDocs, limit, query, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  documentId,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  where,
+} from 'firebase/firestore';
 import { CALLERS, isAllowed, setUpRulesEnvironment } from './support/environment.js';
 
 const { getDb, createDb, patchDocuments, deleteDocument } = setUpRulesEnvironment();
@@ -125,6 +134,13 @@ describe('querying a collection', () => {
     const constraints = [...filters.map((filter) => where(...filter)), limit(20)];
     const runQuery = (db) => getDocs(query(collection(db, path), ...constraints));
     expect(await findAllowedCallers(runQuery)).toEqual(expectedCallers);
+  });
+
+  it('allows 30 public users by id in one query', async () => {
+    const ids = Array.from({ length: 30 }, (_value, index) => `user${index}`);
+    await patchDocuments(Object.fromEntries(ids.map((id) => [`publicUsers/${id}`, {}])));
+    const publicUsers = collection(getDb('employer'), 'publicUsers');
+    expect((await getDocs(query(publicUsers, where(documentId(), 'in', ids)))).size).toBe(30);
   });
 
   it('denies a listing query with a limit over 1,000', async () => {

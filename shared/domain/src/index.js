@@ -3,6 +3,7 @@ export * from './auth/index.js';
 export * from './chat/index.js';
 export * from './cities/index.js';
 export * from './core/index.js';
+export * from './deletion/index.js';
 export * from './geo/index.js';
 export * from './images/index.js';
 export * from './input/index.js';

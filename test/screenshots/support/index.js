@@ -13,7 +13,11 @@ const OUTPUT_DIRECTORY = resolve(import.meta.dirname, '../../../screenshots');
  * @returns {Promise<void>}
  */
 export async function captureScreen(page, name) {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(() => {
+    // A lazy image outside the viewport would never load.
+    for (const image of document.images) image.loading = 'eager';
+    return [...document.images].every((image) => image.complete);
+  });
   const path = resolve(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`);
   await page.screenshot({ path, animations: 'disabled' });
   await expectAccessible(page, name);

@@ -18,6 +18,8 @@ export const NOTIFICATION_KIND = {
   VACANCY_CLOSED: 'vacancy_closed',
   /** Params: `vacancyTitle`. Sent to the other applicants when a worker is hired. */
   VACANCY_FILLED: 'vacancy_filled',
+  /** No params. Sent to applicants who awaited the decision of a deleted employer. */
+  EMPLOYER_DELETED: 'employer_deleted',
   /** Params: `vacancyTitle`. Asks the hired worker to update their availability. */
   HIRED: 'hired',
   /** Params: `listingType`, `category`, `vacancyTitle` (`null` for a worker). */
@@ -39,6 +41,7 @@ export const NOTIFICATION_SETTING_BY_KIND = {
   [NOTIFICATION_KIND.RESPONSE_STATUS_CHANGED]: NOTIFICATION_SETTING.RESPONSES,
   [NOTIFICATION_KIND.VACANCY_CLOSED]: NOTIFICATION_SETTING.RESPONSES,
   [NOTIFICATION_KIND.VACANCY_FILLED]: NOTIFICATION_SETTING.RESPONSES,
+  [NOTIFICATION_KIND.EMPLOYER_DELETED]: NOTIFICATION_SETTING.RESPONSES,
   [NOTIFICATION_KIND.HIRED]: NOTIFICATION_SETTING.RESPONSES,
   [NOTIFICATION_KIND.INVITATION_CREATED]: NOTIFICATION_SETTING.INTERVIEWS,
   [NOTIFICATION_KIND.INVITATION_STATUS_CHANGED]: NOTIFICATION_SETTING.INTERVIEWS,

@@ -21,6 +21,10 @@ const builders = {
   vacancy_expiring: ({ vacancyTitle }) => ['Your vacancy closes soon', vacancyTitle],
   vacancy_closed: ({ vacancyTitle }) => ['Vacancy closed', vacancyTitle],
   vacancy_filled: ({ vacancyTitle }) => ['The family chose someone else', vacancyTitle],
+  employer_deleted: () => [
+    'Vacancy closed',
+    'A family you were waiting for deleted their account.',
+  ],
   hired: ({ vacancyTitle }) => [
     'You got the job, congratulations!',
     `${vacancyTitle}. Tell families whether you are still looking for work.`,

@@ -21,6 +21,10 @@ const builders = {
   vacancy_expiring: ({ vacancyTitle }) => ['Вакансия скоро закроется', vacancyTitle],
   vacancy_closed: ({ vacancyTitle }) => ['Вакансия закрыта', vacancyTitle],
   vacancy_filled: ({ vacancyTitle }) => ['Семья выбрала другого помощника', vacancyTitle],
+  employer_deleted: () => [
+    'Вакансия закрыта',
+    'Семья, от которой вы ждали ответа, удалила аккаунт.',
+  ],
   hired: ({ vacancyTitle }) => [
     'Вас выбрали, поздравляем!',
     `${vacancyTitle}. Отметьте, ищете ли вы ещё работу.`,
