@@ -1,7 +1,6 @@
 import { HIDDEN_REASON } from '@podmoga/domain';
-import { useAdapters } from '@podmoga/mobile/core/adapters/index.js';
-import { Banner, useToast } from '@podmoga/mobile/core/components/index.js';
-import { useSettings } from '@podmoga/mobile/core/settings/index.js';
+import { Banner } from '@podmoga/mobile/core/components/index.js';
+import { useContactSupport } from '@podmoga/mobile/features/account/hooks/useContactSupport.js';
 import { useTranslation } from 'react-i18next';
 
 /**
@@ -11,9 +10,7 @@ import { useTranslation } from 'react-i18next';
  */
 export function HiddenBanner({ hiddenReasons, style }) {
   const { t } = useTranslation('moderation');
-  const { system } = useAdapters();
-  const { supportEmail } = useSettings();
-  const toast = useToast();
+  const contactSupport = useContactSupport();
   if (hiddenReasons.length === 0) return null;
 
   if (hiddenReasons.every((reason) => reason === HIDDEN_REASON.REPORTS)) {
@@ -28,21 +25,13 @@ export function HiddenBanner({ hiddenReasons, style }) {
     );
   }
 
-  async function openSupportMail() {
-    try {
-      await system.openMail({ to: supportEmail });
-    } catch {
-      toast.show(t('hidden.supportAddress', { email: supportEmail }));
-    }
-  }
-
   return (
     <Banner
       tone="error"
       icon="eye-off-outline"
       title={t('hidden.moderatorTitle')}
       message={t('hidden.moderatorMessage')}
-      action={{ label: t('hidden.contactSupport'), onPress: openSupportMail }}
+      action={{ label: t('hidden.contactSupport'), onPress: contactSupport }}
       style={style}
     />
   );

@@ -7,7 +7,6 @@ export const en = {
     moderatorTitle: 'Hidden by a moderator',
     moderatorMessage: 'This breaks the rules of the service, so only you can see it.',
     contactSupport: 'Contact support',
-    supportAddress: 'Support address: {{email}}',
   },
   target: { profile: 'Profile', vacancy: 'Vacancy', review: 'Review', message: 'Message' },
   reason: {

@@ -7,7 +7,6 @@ export const ru = {
     moderatorTitle: 'Скрыто модератором',
     moderatorMessage: 'Публикация нарушает правила сервиса, поэтому её видите только вы.',
     contactSupport: 'Написать в поддержку',
-    supportAddress: 'Адрес поддержки: {{email}}',
   },
   target: { profile: 'Профиль', vacancy: 'Вакансия', review: 'Отзыв', message: 'Сообщение' },
   reason: {

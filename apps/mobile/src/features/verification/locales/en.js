@@ -68,6 +68,7 @@ export const en = {
     action: 'Open profile',
   },
   status: {
+    none: { title: 'Get the verified badge' },
     pending: {
       title: 'Documents under review',
       message: 'We will notify you when a moderator decides.',
