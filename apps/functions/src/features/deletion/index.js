@@ -1,1 +1,3 @@
-export {};
+export { deleteAccount } from './deleteAccount.js';
+export { eraseDeletedAccount } from './eraseDeletedAccount.js';
+export { finishAccountDeletions } from './finishAccountDeletions.js';
