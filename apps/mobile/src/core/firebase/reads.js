@@ -57,14 +57,16 @@ export async function readPage(orderedQuery, { cursor, pageSize = DEFAULT_PAGE_S
  * Reads documents with one request per 30 ids.
  * @param {import('firebase/firestore').Query} baseQuery A collection, with any filters that the rules require.
  * @param {string[]} ids
+ * @param {{idField?: string}} [options] A field that repeats the id, for rules that test a document's
+ *   data: with a filter on the document id, one hidden or missing document fails the whole query.
  * @returns {Promise<object[]>} The documents that exist, in the order of `ids`.
  */
-export async function readDocumentsByIds(baseQuery, ids) {
+export async function readDocumentsByIds(baseQuery, ids, { idField = documentId() } = {}) {
   const uniqueIds = [...new Set(ids)];
   const requests = [];
   for (let index = 0; index < uniqueIds.length; index += MAX_IN_FILTER_SIZE) {
     const chunk = uniqueIds.slice(index, index + MAX_IN_FILTER_SIZE);
-    const chunkQuery = query(baseQuery, where(documentId(), 'in', chunk), limit(chunk.length));
+    const chunkQuery = query(baseQuery, where(idField, 'in', chunk), limit(chunk.length));
     requests.push(readQuery(chunkQuery));
   }
   const entities = (await Promise.all(requests)).flat();

@@ -47,7 +47,8 @@ export function usePublicUsers(userIds) {
     queries: uniqueIds.map((userId) => ({
       queryKey: ['publicUser', userId],
       queryFn: () => loadPublicUser(firebase, userId),
-      staleTime: STALE_TIME_MS,
+      // A trigger creates the document, so a missing one may only be late.
+      staleTime: ({ state }) => (state.data ? STALE_TIME_MS : 0),
       meta: { persist: true },
     })),
     combine: (results) =>

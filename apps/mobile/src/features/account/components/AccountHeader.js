@@ -32,12 +32,18 @@ export function AccountHeader() {
     <>
       <Row gap="md">
         <Avatar uri={photoUri} name={user.displayName} size={72} />
-        <Column gap="xs" align="flex-start" flex>
-          <Text variant="section">{user.displayName}</Text>
+        <Column gap="xs" flex>
+          <Text variant="section" numberOfLines={3}>
+            {user.displayName}
+          </Text>
           <Text variant="secondary" tone="secondary">
             {`${t(`common:role.${activeRole}`)} · ${formatCityName(city)}`}
           </Text>
-          {isVerified && <VerifiedBadge labelled />}
+          {isVerified && (
+            <Row>
+              <VerifiedBadge labelled />
+            </Row>
+          )}
         </Column>
         <IconButton variant="bordered" icon="pencil" label={t('name.edit')} onPress={open} />
       </Row>

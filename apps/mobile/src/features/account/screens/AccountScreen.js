@@ -1,6 +1,7 @@
 import { ListGroup, ListRow, Screen, Text } from '@podmoga/mobile/core/components/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useSettings } from '@podmoga/mobile/core/settings/index.js';
+import { useVerificationStateLabel } from '@podmoga/mobile/features/verification/hooks/useVerificationStateLabel.js';
 import { useTranslation } from 'react-i18next';
 import { AccountHeader } from '../components/AccountHeader.js';
 import { ContactSettings } from '../components/ContactSettings.js';
@@ -19,6 +20,7 @@ export function AccountScreen({ navigation }) {
   const { isModerator } = useSession();
   const { supportEmail, appVersion } = useSettings();
   const contactSupport = useContactSupport();
+  const verificationLabel = useVerificationStateLabel();
 
   return (
     <Screen scroll large title={t('common:tab.Account')}>
@@ -35,6 +37,7 @@ export function AccountScreen({ navigation }) {
         <ListRow
           icon="shield-checkmark-outline"
           title={t('verification')}
+          subtitle={verificationLabel}
           onPress={() => navigation.navigate('Verification')}
         />
         <ListRow
