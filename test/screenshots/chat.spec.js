@@ -178,7 +178,7 @@ test('warnings and failures', async ({ factories, openApp, db, employer, worker,
   await captureScreen(page, 'chat-composer-too-long');
 });
 
-test('a thread that is not stored, offline', async ({
+test('a thread that is not stored, loading and offline', async ({
   factories,
   openApp,
   setOffline,
@@ -191,8 +191,13 @@ test('a thread that is not stored, offline', async ({
   await getChatsTab(page).click();
   await expect(page.getByRole('button', { name: 'Елена,' })).toBeVisible();
 
-  await setOffline(page, true);
+  // An intercepted request that is never continued stays pending.
+  await page.route('**/google.firestore.v1.Firestore/**', () => {});
   await openThread(page, 'Елена');
+  await expect(page.getByRole('progressbar', { name: t('chat:thread.loading') })).toBeVisible();
+  await captureScreen(page, 'chat-thread-loading');
+
+  await setOffline(page, true);
   await expect(page.getByRole('heading', { name: t('ui:offline.title') })).toBeVisible();
   await captureScreen(page, 'chat-thread-not-stored');
 });

@@ -64,6 +64,20 @@ describe('publishMessageChange', () => {
     });
   });
 
+  test('a replayed message is pushed once, to its recipient', async () => {
+    for (const { id } of [employer, worker]) {
+      const device = { userId: id, token: id, platform: 'ios', updatedAt: new Date() };
+      await db.doc(`deviceTokens/${id}_phone`).set(device);
+    }
+    const path = await storeMessage(employer, 'Здравствуйте!');
+
+    await Promise.all([runMessageTrigger(path), runMessageTrigger(path)]);
+
+    expect(backend.pushGateway.sent).toMatchObject([
+      { token: worker.id, payload: { body: 'Здравствуйте!' } },
+    ]);
+  });
+
   test('a replay does not make a read message unread', async () => {
     const path = await storeMessage(employer, 'Здравствуйте!');
     await markRead(worker);

@@ -87,6 +87,7 @@ export function MessageList({ ref, thread, conversation, participant, isReadOnly
         initialNumToRender={15}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       />
       <MessageMenu menu={menu} />

@@ -39,7 +39,13 @@ export function InvitationCard({
 
   return (
     <Card style={styles.card} contentStyle={styles.content}>
-      <Pressable role="article" onLongPress={onLongPress} style={styles.summary}>
+      <Pressable
+        role="article"
+        accessibilityActions={[{ name: 'longpress', label: t('chat:message.menu') }]}
+        onAccessibilityAction={onLongPress}
+        onLongPress={onLongPress}
+        style={styles.summary}
+      >
         <Row wrap justify="space-between">
           <Tag tone="info" icon="calendar" label={t('interview')} />
           <Tag tone={TONE_BY_STATUS[status]} label={t(`status.${status}`)} />
