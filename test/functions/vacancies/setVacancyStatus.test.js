@@ -35,6 +35,7 @@ describe('publishing', () => {
     const stored = await readVacancy(vacancy);
     expect(stored).toMatchObject({
       status: 'published',
+      vacancyId: vacancy.id,
       employerName: employer.displayName,
       verified: true,
     });

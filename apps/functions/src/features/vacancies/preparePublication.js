@@ -57,6 +57,8 @@ export async function preparePublication(context, transaction, { vacancy, action
 
   const nowMs = context.clock.now();
   return {
+    // Lists of ids query this field, because the rules refuse a whole query by document id.
+    vacancyId: vacancy.id,
     employerName: user.displayName,
     verified: publicUser?.verified ?? false,
     closeReason: null,

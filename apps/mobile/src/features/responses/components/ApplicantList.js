@@ -1,4 +1,5 @@
 import { PagedList } from '@podmoga/mobile/core/components/index.js';
+import { useBlockedUsers } from '@podmoga/mobile/features/blocking/hooks/useBlockedUsers.js';
 import { useApplicantProfiles, useVacancyResponses } from '../hooks/useResponseQueries.js';
 import { ApplicantCard } from './ApplicantCard.js';
 
@@ -10,7 +11,8 @@ import { ApplicantCard } from './ApplicantCard.js';
  */
 export function ApplicantList({ vacancy, statuses, empty }) {
   const query = useVacancyResponses(vacancy.id, statuses);
-  const responses = query.data ?? [];
+  const { isBlocked } = useBlockedUsers();
+  const responses = (query.data ?? []).filter(({ workerId }) => !isBlocked(workerId));
   const getProfile = useApplicantProfiles(responses.map(({ workerId }) => workerId));
   return (
     <PagedList

@@ -12,6 +12,7 @@ import {
 import { getErrorMessage } from '@podmoga/mobile/core/errors/index.js';
 import { Form, FormTextField, useFormDraft } from '@podmoga/mobile/core/forms/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
+import { useRequestPushPermission } from '@podmoga/mobile/features/notifications/hooks/useRequestPushPermission.js';
 import { useMyProfile } from '@podmoga/mobile/features/profile/hooks/useWorkerProfile.js';
 import { VacancyHeading } from '@podmoga/mobile/features/vacancies/components/VacancyHeading.js';
 import { useVacancy } from '@podmoga/mobile/features/vacancies/hooks/useVacancyQueries.js';
@@ -50,6 +51,7 @@ export function ResponseEditorScreen({ route, navigation }) {
   const { t } = useTranslation('responses');
   const { vacancyId } = route.params;
   const toast = useToast();
+  const requestPushPermission = useRequestPushPermission();
   const isOnline = useIsOnline();
   const { data: vacancy } = useVacancy(vacancyId);
   const isProfileUnpublished = useMyProfile().data?.published === false;
@@ -63,6 +65,7 @@ export function ResponseEditorScreen({ route, navigation }) {
   function finishResponse() {
     clearDraft();
     toast.show(t('editor.sent'));
+    requestPushPermission();
     navigation.goBack();
   }
 

@@ -1,6 +1,7 @@
 import { COLLECTION, getResponseId } from '@podmoga/domain';
 import {
   callFunction,
+  readDocumentsByIds,
   readQuery,
   subscribeToDocument,
   subscribeToQuery,
@@ -92,17 +93,14 @@ export async function readRespondedVacancyIds(firebase, vacancyIds) {
 
 /**
  * @param {FirebaseClient} firebase
- * @param {string[]} workerIds From 1 to 30 ids.
+ * @param {string[]} workerIds
  * @returns {Promise<object[]>} The profiles that are published and not hidden.
  */
 export function readApplicantProfiles({ firestore }, workerIds) {
   const visibleProfilesQuery = query(
     collection(firestore, COLLECTION.WORKER_PROFILES),
-    // With `documentId()` the rules check each named profile, so one unavailable fails them all.
-    where('userId', 'in', workerIds),
     where('published', '==', true),
     where('hidden', '==', false),
-    limit(workerIds.length),
   );
-  return readQuery(visibleProfilesQuery);
+  return readDocumentsByIds(visibleProfilesQuery, workerIds, { idField: 'userId' });
 }

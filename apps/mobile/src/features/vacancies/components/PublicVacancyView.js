@@ -1,6 +1,7 @@
 import { isVacancyOpen, LISTING_TYPE, REPORT_TARGET_TYPE, ROLE } from '@podmoga/domain';
 import { Banner, Button, Screen } from '@podmoga/mobile/core/components/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
+import { useBlockedUsers } from '@podmoga/mobile/features/blocking/hooks/useBlockedUsers.js';
 import { FavoriteButton } from '@podmoga/mobile/features/favorites/components/FavoriteButton.js';
 import { useCurrentTime } from '@podmoga/mobile/features/interviews/hooks/useCurrentTime.js';
 import { MyResponseSummary } from '@podmoga/mobile/features/responses/components/MyResponseSummary.js';
@@ -20,6 +21,7 @@ export function PublicVacancyView({ vacancy }) {
   const { t } = useTranslation('vacancies');
   const navigation = useNavigation();
   const { user } = useSession();
+  const { isBlocked, getBlockAction } = useBlockedUsers();
   const nowMs = useCurrentTime();
   const distanceKm = useListingDistance(vacancy);
   const responseQuery = useMyResponse(vacancy.id);
@@ -27,6 +29,7 @@ export function PublicVacancyView({ vacancy }) {
 
   function getRestrictionText() {
     if (!isVacancyOpen(vacancy, nowMs)) return t('detail.notOpen');
+    if (isBlocked(vacancy.employerId)) return t('detail.blocked');
     return user.roles.includes(ROLE.WORKER) ? null : t('detail.workerRoleRequired');
   }
   const restrictionText = getRestrictionText();
@@ -41,6 +44,7 @@ export function PublicVacancyView({ vacancy }) {
           targetId: vacancy.id,
         }),
     },
+    getBlockAction(vacancy.employerId),
   ];
 
   const footer = response ? (

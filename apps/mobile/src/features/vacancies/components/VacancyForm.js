@@ -10,6 +10,7 @@ import {
 } from '@podmoga/mobile/core/components/index.js';
 import { Form } from '@podmoga/mobile/core/forms/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
+import { useRequestPushPermission } from '@podmoga/mobile/features/notifications/hooks/useRequestPushPermission.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,7 @@ export function VacancyForm({ vacancy }) {
   const navigation = useNavigation();
   const toast = useToast();
   const isOnline = useIsOnline();
+  const requestPushPermission = useRequestPushPermission();
   const editor = useVacancyForm(vacancy);
   const preview = useDisclosure();
   const [previewValues, setPreviewValues] = useState(null);
@@ -73,6 +75,7 @@ export function VacancyForm({ vacancy }) {
   }
 
   function showMatchingWorkers() {
+    requestPushPermission();
     navigation.replace('MatchingWorkers', { vacancyId: previewValues.id, isNewlyPublished: true });
   }
 

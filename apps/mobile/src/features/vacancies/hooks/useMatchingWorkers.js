@@ -7,6 +7,7 @@ import {
 } from '@podmoga/domain';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
+import { useBlockedUsers } from '@podmoga/mobile/features/blocking/hooks/useBlockedUsers.js';
 import { searchListings } from '@podmoga/mobile/features/search/services/searchService.js';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
@@ -35,13 +36,14 @@ function buildMatchCriteria(vacancy) {
 export function useMatchingWorkers(vacancy) {
   const firebase = useFirebase();
   const { userId } = useSession();
+  const { blockedUserIds } = useBlockedUsers();
   const criteria = buildMatchCriteria(vacancy);
   return useInfiniteQuery({
-    queryKey: ['search', 'matchingWorkers', criteria],
+    queryKey: ['search', 'matchingWorkers', criteria, blockedUserIds],
     queryFn: ({ pageParam }) =>
       searchListings(firebase, {
         criteria,
-        viewer: { userId, blockedUserIds: [], nowMs: Date.now() },
+        viewer: { userId, blockedUserIds, nowMs: Date.now() },
         continuation: pageParam,
       }),
     initialPageParam: null,

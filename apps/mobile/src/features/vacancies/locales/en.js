@@ -123,8 +123,6 @@ export const en = {
     description: 'Description',
     employer: 'Employer',
     verified: 'Identity verified',
-    block: 'Block employer',
-    unblock: 'Unblock employer',
     blocked: 'You have blocked this employer, so you cannot respond.',
     notOpen: 'This vacancy is not accepting responses now.',
     workerRoleRequired: 'To respond to vacancies, add the helper role under Account.',
