@@ -49,16 +49,31 @@ export function createFactories({ db, auth, clock = Date, cityId = DEFAULT_CITY_
     return storeDocument(COLLECTION.VERIFICATIONS, getVerificationId(verification), verification);
   }
 
-  async function createUser({ id = createId(), publicUser, verification, ...fields } = {}) {
+  async function createUser({ id = createId(), publicUser, profile, ...fields } = {}) {
     const now = getNow();
     const user = buildUser({ userId: id, email: `${id}@example.com`, cityId, now, ...fields });
     const claims = user.roles.includes(ROLE.MODERATOR) ? { moderator: true } : {};
     await auth.createUser({ uid: id });
     if (claims.moderator) await auth.setCustomUserClaims(id, claims);
-    // Triggers derive the badge from this document, and would otherwise remove it.
-    if (publicUser?.verified) await createVerification({ ...user, id }, verification);
-    await storeDocument(COLLECTION.PUBLIC_USERS, id, buildPublicUser({ user, now, ...publicUser }));
-    return { ...(await storeDocument(COLLECTION.USERS, id, user)), uid: id, claims };
+
+    // One batch, because a trigger that saw only some of these would derive other public fields.
+    const batch = db.batch();
+    const addDocument = (collectionPath, documentId, data) =>
+      batch.set(db.collection(collectionPath).doc(documentId), data);
+    addDocument(COLLECTION.USERS, id, user);
+    addDocument(COLLECTION.PUBLIC_USERS, id, buildPublicUser({ user, now, ...publicUser }));
+    if (profile) addDocument(COLLECTION.WORKER_PROFILES, id, profile);
+    if (publicUser?.verified) {
+      const verification = buildVerification({
+        userId: id,
+        displayName: user.displayName,
+        now,
+        ...(profile && { birthYear: profile.birthYear }),
+      });
+      addDocument(COLLECTION.VERIFICATIONS, getVerificationId(verification), verification);
+    }
+    await batch.commit();
+    return { ...user, id, uid: id, claims };
   }
 
   function createEmployer(fields) {
@@ -83,10 +98,10 @@ export function createFactories({ db, auth, clock = Date, cityId = DEFAULT_CITY_
       roles: [ROLE.WORKER],
       displayName,
       publicUser: { photoUrl, verified, lastActiveDate },
-      verification: { birthYear: profile.birthYear },
+      profile,
       ...fields,
     });
-    return { ...user, profile: await storeDocument(COLLECTION.WORKER_PROFILES, id, profile) };
+    return { ...user, profile: { ...profile, id } };
   }
 
   function createVacancy(employer, { id = createId(), ...fields } = {}) {
