@@ -64,6 +64,7 @@ export function createTestAdapters(overrides = {}) {
     pushGateway: {
       ...createPermissionMethods(),
       register: resolveWith({ token: 'device-token', platform: 'ios' }),
+      unregister: resolveWith(),
       onMessage: createSubscribeMethod(),
       onOpen: createSubscribeMethod(),
       setForegroundFilter: jest.fn(),

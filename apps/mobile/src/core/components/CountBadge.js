@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { createStyles } from '../theme/index.js';
 import { Text } from './Text.js';
 
-const MAX_SHOWN_COUNT = 99;
+// Unread counts are read up to 10, so a higher number is not known.
+const MAX_SHOWN_COUNT = 9;
 
 /**
  * A number in a filled circle. Renders nothing for 0.
