@@ -29,7 +29,7 @@ function TabIcon({ icon, badgeCount, focused, color }) {
   return (
     <>
       <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
-      <CountBadge count={badgeCount} tone="error" style={styles.badge} />
+      <CountBadge count={badgeCount} maxCount={9} tone="error" style={styles.badge} />
     </>
   );
 }

@@ -3,15 +3,12 @@ import { View } from 'react-native';
 import { createStyles } from '../theme/index.js';
 import { Text } from './Text.js';
 
-// Unread counts are read up to 10, so a higher number is not known.
-const MAX_SHOWN_COUNT = 9;
-
 /**
- * A number in a filled circle. Renders nothing for 0.
- * @param {{count?: number, tone?: 'primary' | 'error', style?: object}} props
+ * A number in a filled circle. Renders nothing for 0, and a plus sign past `maxCount`.
+ * @param {{count?: number, maxCount?: number, tone?: 'primary' | 'error', style?: object}} props
  * @returns {import('react').ReactNode}
  */
-export function CountBadge({ count, tone = 'primary', style }) {
+export function CountBadge({ count, maxCount = 99, tone = 'primary', style }) {
   const styles = useStyles();
   if (!count) {
     return null;
@@ -24,7 +21,7 @@ export function CountBadge({ count, tone = 'primary', style }) {
         bold
         maxFontSizeMultiplier={1.3}
       >
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {count > maxCount ? `${maxCount}+` : count}
       </Text>
     </View>
   );

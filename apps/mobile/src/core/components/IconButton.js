@@ -60,7 +60,7 @@ export function IconButton({
         )}
       </Touchable>
       <View aria-hidden style={styles.badge}>
-        <CountBadge count={count} />
+        <CountBadge count={count} maxCount={9} />
       </View>
     </View>
   );
