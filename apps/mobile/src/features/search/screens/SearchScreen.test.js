@@ -47,7 +47,7 @@ it('reports a partial search as unfinished, never as empty', async () => {
   expect(screen.queryByText(/никого/)).toBeNull();
 });
 
-it('shows the stored copy offline with its age, without expired vacancies', async () => {
+it('shows the stored copy offline with its age, without expired or blocked listings', async () => {
   const storedCopy = {
     settingsHash: hashKey([parseSearchSettings(null, CRITERIA.vacancy)]),
     criteria: CRITERIA.vacancy,
@@ -55,17 +55,22 @@ it('shows the stored copy offline with its age, without expired vacancies', asyn
     results: [
       createVacancyResult('vacancy1'),
       createVacancyResult('vacancy2', { title: 'Сиделка', expiresAt: Date.now() - 1 }),
+      createVacancyResult('vacancy3', { title: 'Повар на выходные', employerId: 'blocked1' }),
     ],
   };
   await renderScreen(SearchScreen, {
     user: { roles: ['worker'] },
     isOnline: false,
-    queryData: [[['storedSearchResults', 'vacancy'], storedCopy]],
+    queryData: [
+      [['storedSearchResults', 'vacancy'], storedCopy],
+      [['blockedUserIds'], ['blocked1']],
+    ],
   });
 
   expect(await screen.findByText('Няня на вечер')).toBeOnTheScreen();
   expect(screen.getByText(/обновлены 30 минут назад/)).toBeOnTheScreen();
   expect(screen.queryByText('Сиделка')).toBeNull();
+  expect(screen.queryByText('Повар на выходные')).toBeNull();
 });
 
 it('offers a retry when the search fails', async () => {
