@@ -1,3 +1,4 @@
+import { LISTING_TYPE } from '@podmoga/domain';
 import Supercluster from 'supercluster';
 
 import { TILE_SIZE } from './regions.js';
@@ -15,8 +16,8 @@ import { TILE_SIZE } from './regions.js';
 
 /** At this zoom two neighbouring rounded points are about 90 pt apart. */
 const MAX_CLUSTER_ZOOM = 17;
-/** In points; about the width of a price pin. */
-const CLUSTER_RADIUS = 56;
+/** In points; about the width of a price pin, which is wider when it names a vacancy's unit. */
+const CLUSTER_RADIUS = { [LISTING_TYPE.WORKER]: 56, [LISTING_TYPE.VACANCY]: 84 };
 
 function toFeature({ listing }, resultIndex) {
   const geometry = { type: 'Point', coordinates: [listing.lng, listing.lat] };
@@ -25,14 +26,15 @@ function toFeature({ listing }, resultIndex) {
 
 /**
  * Indexes results for clustering. Building the index is the slow part, so keep it per result set.
+ * @param {string} listingType
  * @param {SearchResult[]} results Each has a pin.
  * @returns {{getGroups: (region: import('./regions.js').MapRegion, zoom: number) => PinGroup[]}}
  *   `getGroups` covers twice the region, so that a short pan reveals no empty edge.
  */
-export function createClusterIndex(results) {
+export function createClusterIndex(listingType, results) {
   const index = new Supercluster({
     maxZoom: MAX_CLUSTER_ZOOM,
-    radius: CLUSTER_RADIUS,
+    radius: CLUSTER_RADIUS[listingType],
     extent: TILE_SIZE,
   }).load(results.map(toFeature));
 

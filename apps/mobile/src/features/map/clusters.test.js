@@ -6,7 +6,10 @@ const AREA = { origin: ORIGIN, radiusKm: 3 };
 const REGION = getAreaRegion(AREA);
 
 const createIndex = (points) =>
-  createClusterIndex(points.map((point, index) => ({ listing: { id: `id${index}`, ...point } })));
+  createClusterIndex(
+    'vacancy',
+    points.map((point, index) => ({ listing: { id: `id${index}`, ...point } })),
+  );
 
 describe('createClusterIndex', () => {
   it.each([10, 17, 21])('keeps coincident pins as one group in list order at zoom %d', (zoom) => {

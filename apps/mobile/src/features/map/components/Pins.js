@@ -68,7 +68,7 @@ export function OriginPin({ icon }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, shadows }) => {
+const useStyles = createStyles(({ colors, radius, shadows, isDark }) => {
   const round = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round };
   const ring = { borderWidth: 3, borderColor: colors.surface };
   return {
@@ -78,6 +78,9 @@ const useStyles = createStyles(({ colors, radius, shadows }) => {
       height: 32,
       paddingHorizontal: PRICE_PIN_PADDING,
       backgroundColor: colors.surface,
+      // A shadow does not show on the dark map.
+      borderWidth: isDark ? 1 : 0,
+      borderColor: colors.outline,
     },
     selected: { backgroundColor: colors.onTonal },
     cluster: {

@@ -29,15 +29,20 @@ const ROUND_PIN_SIZE = { width: PIN_BOX_SIZE, height: PIN_BOX_SIZE };
 export function useMapMarkers({ search, results, camera, selectedId, onPressGroup }) {
   const { t } = useTranslation('map');
   const { formatMoney, formatPay } = useFormat();
+  const { listingType } = search.criteria;
   const { region, zoom } = camera;
   const index = useMemo(
-    () => createClusterIndex((results ?? []).filter(({ distanceKm }) => distanceKm !== null)),
-    [results],
+    () =>
+      createClusterIndex(
+        listingType,
+        (results ?? []).filter(({ distanceKm }) => distanceKm !== null),
+      ),
+    [listingType, results],
   );
   const groups = useMemo(() => index.getGroups(region, zoom), [index, region, zoom]);
 
   function describeListing(listing) {
-    const { amount, unit } = LISTING_MODEL[search.criteria.listingType].getPay(listing);
+    const { amount, unit } = LISTING_MODEL[listingType].getPay(listing);
     const name = listing.title ?? listing.displayName;
     if (amount === null) return { label: '', accessibilityLabel: name };
     // Vacancies mix units, so every unit but the usual one is named.
@@ -65,7 +70,7 @@ export function useMapMarkers({ search, results, camera, selectedId, onPressGrou
       size: ROUND_PIN_SIZE,
       content: <ClusterPin count={count} />,
       zIndex: Z_INDEX.CLUSTER,
-      accessibilityLabel: t(`cluster.${search.criteria.listingType}`, { count }),
+      accessibilityLabel: t(`cluster.${listingType}`, { count }),
     };
   }
 

@@ -58,7 +58,7 @@ export function FilterChips({ search, style }) {
 
   // The chosen category moves to the start of the row.
   useEffect(() => {
-    rowRef.current.scrollTo({ x: 0 });
+    rowRef.current.scrollTo({ x: 0, animated: false });
   }, [criteria.category, canReset]);
 
   return (
