@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@podmoga/domain';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
@@ -6,7 +5,17 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { searchListings } from '../services/searchService.js';
 
-const GARBAGE_COLLECTION_TIME_MS = 10 * MINUTE_MS;
+const QUERY_KEY_PREFIX = ['search', 'results'];
+const MAX_CACHED_SET_COUNT = 10;
+
+/** Each change of a filter or of the map's area leaves up to 300 listings in memory. */
+function removeOldResultSets(queryCache) {
+  queryCache
+    .findAll({ queryKey: QUERY_KEY_PREFIX })
+    .slice(0, -MAX_CACHED_SET_COUNT)
+    .filter((query) => query.getObserversCount() === 0)
+    .forEach((query) => queryCache.remove(query));
+}
 
 /**
  * Every result read so far, with the state of the last page.
@@ -25,15 +34,17 @@ export function useResultSetQuery({ criteria, viewer, resultCount, enabled }) {
   const firebase = useFirebase();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const queryKey = ['search', 'results', criteria, viewer.blockedUserIds];
+  const queryKey = [...QUERY_KEY_PREFIX, criteria, viewer.blockedUserIds];
   const readPage = (request) =>
     searchListings(firebase, { criteria, viewer: { ...viewer, nowMs: Date.now() }, ...request });
 
   const { data, error, isError, isFetching, isPaused, refetch } = useQuery({
     queryKey,
-    queryFn: async () => ({ ...(await readPage({ pageSize: resultCount })), readAtMs: Date.now() }),
+    async queryFn() {
+      removeOldResultSets(queryClient.getQueryCache());
+      return { ...(await readPage({ pageSize: resultCount })), readAtMs: Date.now() };
+    },
     enabled,
-    gcTime: GARBAGE_COLLECTION_TIME_MS,
   });
 
   const extension = useMutation({
