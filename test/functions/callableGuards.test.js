@@ -88,10 +88,10 @@ it('has a case for every callable', () => {
     (name) => functions[name].__endpoint.callableTrigger,
   );
 
-  expect(Object.keys(CALLABLE_CASES).sort()).toEqual(callableNames.sort());
+  expect(CALLABLE_CASES.map(([name]) => name).sort()).toEqual(callableNames.sort());
 });
 
-it.each(Object.entries(CALLABLE_CASES))(
+it.each(CALLABLE_CASES)(
   '%s refuses every wrong caller and payload with a domain error, and changes nothing',
   async (name, callableCase) => {
     const fixture = await createFixture();

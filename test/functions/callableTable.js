@@ -62,11 +62,7 @@ const AS_EMPLOYER = { caller: 'employer', wrongRoleCaller: 'worker' };
 const AS_WORKER = { caller: 'worker', wrongRoleCaller: 'employer' };
 const AS_MODERATOR = { caller: 'moderator', wrongRoleCaller: 'outsider' };
 
-/**
- * Every callable, by name.
- * @type {Record<string, CallableCase>}
- */
-export const CALLABLE_CASES = {
+const CASE_BY_NAME = {
   requestCode: { caller: null, buildInput: () => ({ phoneOrEmail: NEW_CONTACT }) },
   verifyCode: {
     caller: null,
@@ -198,3 +194,9 @@ export const CALLABLE_CASES = {
     buildInput: ({ worker }) => ({ userId: worker.id, isModerator: true }),
   },
 };
+
+/**
+ * The name and the case of every callable.
+ * @type {Array<[string, CallableCase]>}
+ */
+export const CALLABLE_CASES = Object.entries(CASE_BY_NAME);
