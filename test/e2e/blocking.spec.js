@@ -23,8 +23,9 @@ const test = base.extend({
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
-async function blockFromMenu(page) {
-  await chooseThreadAction(page, 'Заблокировать');
+async function blockFromMenu(page, menuLabel = 'Ещё') {
+  await getButton(page, menuLabel).click();
+  await getButton(page, 'Заблокировать').click();
   const confirmation = page.getByRole('dialog').filter({ hasText: 'писать друг другу' });
   await confirmation.getByRole('button', { name: 'Заблокировать' }).click();
   await expect(page.getByText('Человек добавлен в чёрный список')).toBeVisible();
@@ -72,7 +73,7 @@ test('the vacancies of a blocked employer leave the search', async ({
   const page = await openApp({ user: worker });
   await openVacancy(page, 'Няня на вечер');
 
-  await blockFromMenu(page);
+  await blockFromMenu(page, 'Действия с вакансией');
   await getButton(page, 'Назад').click();
 
   await expect(getResult(page, 'Няня на лето')).toBeVisible();
@@ -95,7 +96,7 @@ test('a blocked employer cannot call, write or invite', async ({
   await openThread(page, 'Марина');
   await expectMessageAndCallRefused(page);
   await expect(page.getByText(UNAVAILABLE_TEXT)).toBeHidden();
-  await page.getByRole('button', { name: 'Пригласить на собеседование' }).click();
+  await chooseThreadAction(page, 'Пригласить на собеседование');
   await submitInvitation(page, { city, place: 'Кофейня у метро' });
 
   await expect(page.getByText(UNAVAILABLE_TEXT)).toBeVisible();

@@ -17,8 +17,6 @@ export const deleteAccount = defineCallable({
       deleting: true,
       deletedAt: new Date(clock.now()),
     });
-    batch.delete(db.collection(COLLECTION.PUBLIC_USERS).doc(userId));
-    batch.delete(db.collection(COLLECTION.WORKER_PROFILES).doc(userId));
     // Deleted here and not later, when a code can belong to the contact's new registration.
     for (const value of [user.phone, user.email].filter(Boolean)) {
       batch.delete(getCodeReference(context, { value }));

@@ -8,6 +8,7 @@ import { notifyAffectedUsers } from './notifyAffectedUsers.js';
  * Responses precede vacancies, so that `notifyPendingApplicants` finds no title to send.
  */
 const OWNER_FIELDS = [
+  [COLLECTION.WORKER_PROFILES, 'userId'],
   [COLLECTION.DEVICE_TOKENS, 'userId'],
   [COLLECTION.RESPONSES, 'employerId'],
   [COLLECTION.RESPONSES, 'workerId'],
@@ -43,6 +44,7 @@ async function deleteAuthUser(auth, userId) {
 export async function eraseUserData(context, userId) {
   const { db, auth } = context;
   await deleteAuthUser(auth, userId);
+  await db.collection(COLLECTION.PUBLIC_USERS).doc(userId).delete();
   await notifyAffectedUsers(context, userId);
 
   for (const [collectionName, ownerField] of OWNER_FIELDS) {

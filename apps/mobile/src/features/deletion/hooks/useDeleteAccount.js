@@ -1,12 +1,12 @@
 import { useConfirm, useToast } from '@podmoga/mobile/core/components/index.js';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { SIGN_OUT_REASON, useSession } from '@podmoga/mobile/core/session/index.js';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '../services/deletionService.js';
 
 /**
- * The session signs out by itself once the account is marked, so `isDeleting` stays true after a
- * success. A failure is shown as a toast.
+ * Asks, deletes the account and signs out. A failure is shown as a toast.
  * @returns {{confirmDeletion: () => Promise<void>, isDeleting: boolean}}
  */
 export function useDeleteAccount() {
@@ -14,8 +14,10 @@ export function useDeleteAccount() {
   const firebase = useFirebase();
   const confirm = useConfirm();
   const toast = useToast();
-  const { mutate, isPending, isSuccess } = useMutation({
+  const { signOut } = useSession();
+  const { mutate, isPending } = useMutation({
     mutationFn: () => deleteAccount(firebase),
+    onSuccess: () => signOut(SIGN_OUT_REASON.DELETED),
     onError: toast.showError,
   });
 
@@ -29,5 +31,5 @@ export function useDeleteAccount() {
     if (isConfirmed) mutate();
   }
 
-  return { confirmDeletion, isDeleting: isPending || isSuccess };
+  return { confirmDeletion, isDeleting: isPending };
 }

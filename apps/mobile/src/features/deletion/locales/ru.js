@@ -23,7 +23,7 @@ export const ru = {
     reviews: { title: 'Отзывы, написанные вами', description: 'С подписью «Удалённый аккаунт»' },
     chats: {
       title: 'Переписка у собеседников',
-      description: 'Только для чтения, без вашего имени и фото',
+      description: 'Только для чтения, без вашего имени',
     },
   },
   alternative:

@@ -10,14 +10,15 @@ it('lists only what applies to the roles of the user', async () => {
   expect(screen.queryByText('Вакансии и отклики на них')).toBeNull();
 });
 
-it('deletes the account only after the confirmation', async () => {
+it('deletes the account and signs out only after the confirmation', async () => {
   const deleteAccount = jest.fn(() => null);
-  await renderScreen(DeleteAccountScreen, { callables: { deleteAccount } });
+  const { session } = await renderScreen(DeleteAccountScreen, { callables: { deleteAccount } });
 
   await userEvent.press(screen.getByRole('button', { name: 'Удалить аккаунт' }));
   const confirmButton = await screen.findByRole('button', { name: 'Удалить навсегда' });
   expect(deleteAccount).not.toHaveBeenCalled();
   await userEvent.press(confirmButton);
 
-  await waitFor(() => expect(deleteAccount).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(session.signOut).toHaveBeenCalledWith('deleted'));
+  expect(deleteAccount).toHaveBeenCalledTimes(1);
 });
