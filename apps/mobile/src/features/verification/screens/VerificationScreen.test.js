@@ -1,0 +1,146 @@
+import { DomainError, ERROR_CODE } from '@podmoga/domain';
+import { renderScreen } from '@podmoga/mobile/testing/index.js';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { useEffect, useImperativeHandle } from 'react';
+
+import { VerificationScreen } from './VerificationScreen.js';
+
+const PASSPORT = {
+  kind: 'worker_passport',
+  status: 'verified',
+  displayName: 'Елена',
+  birthYear: 1980,
+  passportMasked: '5678',
+  docImageUrls: [],
+  reason: null,
+  submittedAt: 1000,
+};
+
+function renderVerification({ verifications = [], birthYear = 1980, ...options } = {}) {
+  return renderScreen(VerificationScreen, {
+    user: { roles: ['worker'] },
+    queryData: [
+      [['verifications', 'user1'], verifications],
+      [['workerProfile', 'user1'], { birthYear }],
+    ],
+    ...options,
+  });
+}
+
+/** A camera whose every picture is another file. */
+function createCamera() {
+  let pictureCount = 0;
+  const takePicture = async () => {
+    pictureCount += 1;
+    return { uri: `file:///picture${pictureCount}.jpg`, width: 600, height: 800 };
+  };
+  function CameraView({ ref, onReady }) {
+    useImperativeHandle(ref, () => ({ takePicture }));
+    useEffect(() => {
+      onReady();
+    }, [onReady]);
+    return null;
+  }
+  return { CameraView };
+}
+
+async function pressButton(name) {
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function takePhoto(title) {
+  await pressButton(new RegExp(`^${title}:`));
+  await pressButton('Сделать снимок');
+  await pressButton('Готово');
+  await waitFor(() => expect(screen.queryByText('Готово')).toBeNull());
+}
+
+async function fillPassportForm() {
+  await takePhoto('Фото паспорта');
+  await takePhoto('Селфи');
+  await fireEventAsync.changeText(screen.getByLabelText('Серия и номер'), '45 12 345678');
+}
+
+it('names each missing part of the form', async () => {
+  await renderVerification();
+
+  await pressButton('Отправить на проверку');
+
+  expect(await screen.findByText('Сфотографируйте паспорт')).toBeOnTheScreen();
+  expect(screen.getByText('Сделайте селфи')).toBeOnTheScreen();
+  expect(screen.getByText(/от 7 до 12 букв и цифр/)).toBeOnTheScreen();
+});
+
+it('retries only the upload that failed, and sends only the last 4 digits', async () => {
+  const uploadImage = jest
+    .fn()
+    .mockResolvedValueOnce({ imageId: 'passport' })
+    .mockRejectedValueOnce(new DomainError(ERROR_CODE.NETWORK))
+    .mockResolvedValueOnce({ imageId: 'selfie' });
+  const submitVerification = jest.fn();
+  await renderVerification({
+    adapters: { camera: createCamera() },
+    callables: { uploadImage, submitVerification },
+  });
+  await fillPassportForm();
+
+  await pressButton('Отправить на проверку');
+  await pressButton('Отправить ещё раз');
+
+  await waitFor(() =>
+    expect(submitVerification).toHaveBeenCalledWith({
+      kind: 'worker_passport',
+      imageIds: ['passport', 'selfie'],
+      passportMasked: '5678',
+      displayName: null,
+    }),
+  );
+});
+
+it('deletes a retaken picture at once, and the kept one when the form closes', async () => {
+  const { adapters } = await renderVerification({ adapters: { camera: createCamera() } });
+  const { deleteImage } = adapters.imagePicker;
+  await pressButton(/^Селфи:/);
+  await pressButton('Сделать снимок');
+  await pressButton('Переснять');
+  await pressButton('Сделать снимок');
+  await pressButton('Готово');
+  expect(deleteImage.mock.calls).toEqual([['file:///picture1.jpg']]);
+
+  await screen.unmountAsync();
+
+  expect(deleteImage.mock.calls).toEqual([['file:///picture1.jpg'], ['file:///picture2.jpg']]);
+});
+
+it('offers the system settings when the camera is denied', async () => {
+  const requestPermission = async () => ({ granted: false, canAskAgain: false });
+  const { adapters } = await renderVerification({ adapters: { camera: { requestPermission } } });
+
+  await pressButton(/^Селфи:/);
+  await pressButton(/настройки/);
+
+  expect(adapters.system.openSettings).toHaveBeenCalled();
+});
+
+it('sends a worker without a birth year to the profile editor', async () => {
+  const { onNavigate } = await renderVerification({ birthYear: null });
+
+  await pressButton('Открыть анкету');
+
+  expect(onNavigate).toHaveBeenCalledWith('ProfileEditor', undefined);
+});
+
+it('offers a new check after the birth year has changed', async () => {
+  await renderVerification({ verifications: [PASSPORT], birthYear: 1981 });
+  expect(screen.getByText('Нужна новая проверка')).toBeOnTheScreen();
+
+  await pressButton('Отправить заново');
+
+  expect(screen.getByText('Елена, 1981 г. р.')).toBeOnTheScreen();
+});
+
+it("counts an approved passport as the employer's check", async () => {
+  await renderVerification({ user: { roles: ['employer', 'worker'] }, verifications: [PASSPORT] });
+
+  expect(screen.getByText('Документы проверены')).toBeOnTheScreen();
+});
