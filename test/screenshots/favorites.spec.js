@@ -36,11 +36,16 @@ test('no favourites', async ({ factories, openApp, t }) => {
   await captureScreen(page, 'favorites-empty');
 });
 
-test('favourites offline', async ({ factories, openApp, setOffline, t }) => {
+test('favourites loading and offline', async ({ factories, openApp, setOffline, t }) => {
   const page = await openApp({ user: await factories.createEmployer() });
   await expect(page.getByRole('tab', { name: t('common:tab.MyItems') })).toBeVisible();
-  await setOffline(page, true);
+  // An intercepted request that is never continued stays pending.
+  await page.route('**/google.firestore.v1.Firestore/**', () => {});
   await openFavorites(page, t);
-  await expect(page.getByRole('button', { name: t('ui:retry') })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: t('ui:loading') })).toBeVisible();
+  await captureScreen(page, 'favorites-loading');
+
+  await setOffline(page, true);
+  await expect(page.getByRole('heading', { name: t('ui:offline.title') })).toBeVisible();
   await captureScreen(page, 'favorites-offline');
 });

@@ -31,7 +31,7 @@ function DeleteButton({ savedSearchId, name }) {
   const toast = useToast();
   const { mutate, isPending } = useDeleteSavedSearch();
 
-  async function confirmDeletion() {
+  async function deleteAfterConfirmation() {
     const isConfirmed = await confirm({
       title: t('deleteTitle'),
       message: t('deleteMessage', { name }),
@@ -41,13 +41,18 @@ function DeleteButton({ savedSearchId, name }) {
     if (isConfirmed) mutate(savedSearchId, { onError: toast.showError });
   }
 
+  // A returned promise would make the button show progress behind the dialog.
+  function startDeletion() {
+    deleteAfterConfirmation();
+  }
+
   return (
     <IconButton
       icon="trash-outline"
       tone="secondary"
       label={t('delete', { name })}
       loading={isPending}
-      onPress={confirmDeletion}
+      onPress={startDeletion}
     />
   );
 }
