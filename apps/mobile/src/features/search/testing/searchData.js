@@ -13,6 +13,7 @@ export const CRITERIA = {
 };
 
 const { origin } = CRITERIA.worker;
+/** @type {() => Promise<import('@podmoga/domain').Point>} */
 const getPosition = async () => origin;
 
 /** Adapters of a device in the centre of Moscow. */
