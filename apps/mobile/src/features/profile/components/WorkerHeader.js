@@ -17,6 +17,9 @@ import { useWorkerLabels } from '../hooks/useWorkerLabels.js';
 
 /** @typedef {{km: number, originKind: string}} WorkerDistance `originKind` is a `SEARCH_ORIGIN`. */
 
+// In the title size, a longer name breaks inside its words beside the photo at 320 pt.
+const LARGE_NAME_MAX_LENGTH = 16;
+
 function WorkerStats({ worker, experience, distance }) {
   const { t } = useTranslation('profile');
   const { formatDistance, formatMoney, formatRating } = useFormat();
@@ -54,6 +57,7 @@ export function WorkerHeader({ worker, distance }) {
   const getImageUrl = useImageUrl();
   const labels = useWorkerLabels(worker);
   const { open, sheetProps } = useDisclosure();
+  const isLongName = worker.displayName.length > LARGE_NAME_MAX_LENGTH;
   const photoUri = getImageUrl(worker.photoUrl);
   return (
     <>
@@ -62,7 +66,7 @@ export function WorkerHeader({ worker, distance }) {
           <Avatar uri={photoUri} name={worker.displayName} size={104} />
         </Touchable>
         <Column gap="xs" flex>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isLongName ? 'cardTitle' : 'title'} bold>
             {labels.nameWithAge}
           </Text>
           <Text variant="secondary" tone="secondary">
