@@ -4,7 +4,7 @@ const builders = {
   response_created: ({ actor, vacancyTitle }) => ['Новый отклик', `${actor} · ${vacancyTitle}`],
   response_status_changed: ({ actor, vacancyTitle, status }) =>
     ({
-      shortlisted: ['Ваш отклик отобрали', vacancyTitle],
+      shortlisted: ['Вашу кандидатуру рассматривают', vacancyTitle],
       invited: ['Вас приглашают на собеседование', vacancyTitle],
       declined: ['Ваш отклик отклонили', vacancyTitle],
       withdrawn: ['Отклик отозван', `${actor} · ${vacancyTitle}`],
