@@ -17,11 +17,10 @@ function buildReviews() {
       rating: 5,
       text: 'Год с нашим сыном, ни одного опоздания.',
       wasHired: true,
-      hadInterview: true,
       ...reply,
     },
-    { authorName: LONG_NAME, rating: 4, hadInterview: true },
-    { rating: 5, text: 'Выручила в последний момент, дети были в восторге.' },
+    { authorName: LONG_NAME, rating: 4 },
+    { rating: 5, text: 'Выручила в последний момент, дети были в восторге.', hadInterview: true },
     { authorName: 'Динара', rating: 3, text: 'Всё хорошо, но график нам не подошёл.' },
     { authorName: 'Игорь', rating: 5 },
   ];
@@ -86,6 +85,7 @@ test('review editor', async ({ factories, openApp, db, t }) => {
   const createdAt = new Date(Date.now() - 8 * DAY_MS);
   await db.doc(`reviews/${review.id}`).update({ createdAt, hidden: false, hiddenReasons: [] });
   await expect(page.getByText(t('reviews:editor.readOnlyNotice'))).toBeVisible();
+  await expect(getReview(page, employer.displayName)).toBeVisible();
   await captureScreen(page, 'reviews-editor-read-only');
 });
 

@@ -20,6 +20,11 @@ export async function createReviewedWorker(factories, reviews, fields) {
     const namedAuthor = authorName && (await factories.createEmployer({ displayName: authorName }));
     const now = new Date(Date.now() - index * 9 * DAY_MS);
     const authorOrDeleted = author ?? namedAuthor ?? { id: `deleted${index}` };
+    // The trigger would clear a mark that has no source.
+    if (review.wasHired) {
+      const vacancy = await factories.createVacancy(authorOrDeleted, { status: 'closed' });
+      await factories.createResponse(vacancy, worker, { hired: true });
+    }
     await factories.createReview(authorOrDeleted, worker, { now, ...review });
   }
   await Promise.all(reviews.map(storeReview));

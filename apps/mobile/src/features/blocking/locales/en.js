@@ -6,7 +6,7 @@ export const en = {
   unblockUser: 'Unblock {{name}}',
   confirmTitle: 'Block this person?',
   confirmMessage:
-    'You will not be able to message or invite each other, respond to each other’s vacancies or see each other’s phone numbers. Their profile and vacancies will leave your search. They are not notified, and you can unblock them in Account.',
+    'Neither of you will be able to message, call, invite or respond to the other. They leave your search and are not notified. You can unblock them later.',
   blocked: 'This person is now blocked',
   unblocked: 'This person is no longer blocked',
   description:

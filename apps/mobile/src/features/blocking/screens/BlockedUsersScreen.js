@@ -30,11 +30,11 @@ function BlockedUserCard({ userId, onUnblock }) {
         <Row gap="md" style={styles.person}>
           <Avatar
             round
-            size={44}
+            size={40}
             uri={getImageUrl(publicUser?.photoUrl, { thumbnail: true })}
             name={publicUser?.displayName}
           />
-          {name ? <Text variant="bodyStrong">{name}</Text> : <Skeleton width={96} height={16} />}
+          {name ? <Text>{name}</Text> : <Skeleton width={96} height={16} />}
         </Row>
         <Button
           variant="tonal"

@@ -35,8 +35,9 @@ export const en = {
     ratingName: { 1: 'Very poor', 2: 'Poor', 3: 'Fair', 4: 'Good', 5: 'Excellent' },
     text: 'Review text',
     placeholder: 'What they helped with, what you liked, and what other families should know',
-    hint: 'At least {{min}} characters. Leave out addresses and phone numbers.',
-    createNotice: 'The review appears on the profile with your name. You can edit it for 7 days.',
+    hint: 'At least {{min}} characters',
+    createNotice:
+      'The review appears on the profile with your name, so leave out addresses and phone numbers. You can edit it for 7 days.',
     editNotice: 'You can edit this review until {{date}}, {{time}}.',
     readOnlyNotice: '7 days have passed, so this review can no longer be edited.',
     created: 'Review published',
