@@ -14,10 +14,10 @@ it("finds only the caller's responses among the listed vacancies", async () => {
   await createResponse(first, worker);
   await createResponse(second, await createWorker());
 
-  const vacancyIds = await readRespondedVacancyIds(await createClient(worker), [
-    first.id,
-    second.id,
-  ]);
+  const vacancyIds = await readRespondedVacancyIds(await createClient(worker), {
+    userId: worker.id,
+    vacancyIds: [first.id, second.id],
+  });
 
   expect(vacancyIds).toEqual([first.id]);
 });
@@ -44,7 +44,12 @@ it('lists the newest responses in the chosen statuses, up to the limit', async (
     responseIds.push((await createResponse(vacancy, await createWorker(), { status })).id);
   }
   const firebase = await createClient(employer);
-  const options = { vacancyId: vacancy.id, statuses: ['sent', 'viewed'], itemLimit: 2 };
+  const options = {
+    userId: employer.id,
+    vacancyId: vacancy.id,
+    statuses: ['sent', 'viewed'],
+    itemLimit: 2,
+  };
 
   let unsubscribe;
   const responses = await new Promise((resolve, reject) => {

@@ -30,8 +30,16 @@ beforeEach(async () => {
   values = { ...completeVacancySchema.validateSync(TYPED_VALUES), id: createVacancyId(firebase) };
 });
 
+function saveValues(savedValues) {
+  return saveVacancy(firebase, { userId: employer.id, values: savedValues });
+}
+
+function readEditable(vacancyId) {
+  return readEditableVacancy(firebase, { userId: employer.id, vacancyId });
+}
+
 it('publishes a vacancy with a rounded point and without its address', async () => {
-  await saveVacancy(firebase, values);
+  await saveValues(values);
   await setVacancyStatus(firebase, { vacancyId: values.id, status: 'published' });
 
   const stored = await readDocument(`vacancies/${values.id}`);
@@ -47,7 +55,7 @@ it('publishes a vacancy with a rounded point and without its address', async () 
 
 it('creates no duplicate when publication is repeated', async () => {
   for (let attempt = 0; attempt < 2; attempt += 1) {
-    await saveVacancy(firebase, values);
+    await saveValues(values);
     await setVacancyStatus(firebase, { vacancyId: values.id, status: 'published' });
   }
   expect((await db.collection('vacancies').get()).size).toBe(1);
@@ -55,16 +63,16 @@ it('creates no duplicate when publication is repeated', async () => {
 
 it('saves an empty draft', async () => {
   const emptyValues = vacancyDraftSchema.validateSync({ cityId: 'moscow', budgetUnit: 'hour' });
-  await saveVacancy(firebase, { ...emptyValues, id: values.id });
+  await saveValues({ ...emptyValues, id: values.id });
   expect(await readDocument(`vacancies/${values.id}`)).toMatchObject({ status: 'draft' });
 });
 
 it('returns the private address for editing until it is cleared', async () => {
-  await saveVacancy(firebase, values);
-  expect(await readEditableVacancy(firebase, values.id)).toMatchObject({ address: 'Абая, 10' });
+  await saveValues(values);
+  expect(await readEditable(values.id)).toMatchObject({ address: 'Абая, 10' });
 
-  await saveVacancy(firebase, { ...values, address: '' });
-  expect(await readEditableVacancy(firebase, values.id)).toMatchObject({
+  await saveValues({ ...values, address: '' });
+  expect(await readEditable(values.id)).toMatchObject({
     address: '',
     hasAddress: false,
   });
@@ -72,7 +80,7 @@ it('returns the private address for editing until it is cleared', async () => {
 
 it("does not open another employer's vacancy for editing", async () => {
   const vacancy = await createVacancy(await createEmployer());
-  expect(await readEditableVacancy(firebase, vacancy.id)).toBeNull();
+  expect(await readEditable(vacancy.id)).toBeNull();
 });
 
 it('lists published vacancies first and closed ones last', async () => {
@@ -81,7 +89,12 @@ it('lists published vacancies first and closed ones last', async () => {
 
   let unsubscribe;
   const vacancies = await new Promise((resolve, reject) => {
-    unsubscribe = subscribeToMyVacancies(firebase, { itemLimit: 20 }, resolve, reject);
+    unsubscribe = subscribeToMyVacancies(
+      firebase,
+      { userId: employer.id, itemLimit: 20 },
+      resolve,
+      reject,
+    );
   });
   unsubscribe();
 

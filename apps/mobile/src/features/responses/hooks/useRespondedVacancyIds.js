@@ -1,4 +1,5 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useMemo } from 'react';
 import { readRespondedVacancyIds } from '../services/responseService.js';
 import { useBatchedQueries } from './useBatchedQueries.js';
@@ -12,10 +13,11 @@ export const RESPONDED_VACANCY_IDS_KEY = ['responses', 'vacancyIds'];
  */
 export function useRespondedVacancyIds(vacancyIds) {
   const firebase = useFirebase();
+  const { userId } = useSession();
   const { items } = useBatchedQueries({
     queryKey: RESPONDED_VACANCY_IDS_KEY,
     ids: vacancyIds,
-    readBatch: (ids) => readRespondedVacancyIds(firebase, ids),
+    readBatch: (ids) => readRespondedVacancyIds(firebase, { userId, vacancyIds: ids }),
   });
   return useMemo(() => new Set(items), [items]);
 }

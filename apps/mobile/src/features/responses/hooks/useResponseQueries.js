@@ -1,5 +1,6 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
+import { useSession } from '@podmoga/mobile/core/session/index.js';
 import {
   readApplicantProfiles,
   subscribeToMyResponse,
@@ -15,9 +16,11 @@ import { useLiveList } from './useLiveList.js';
  */
 export function useMyResponse(vacancyId) {
   const firebase = useFirebase();
+  const { userId } = useSession();
   return useLiveQuery({
     queryKey: ['responses', 'own', vacancyId],
-    subscribe: (onData, onError) => subscribeToMyResponse(firebase, vacancyId, onData, onError),
+    subscribe: (onData, onError) =>
+      subscribeToMyResponse(firebase, { userId, vacancyId }, onData, onError),
   });
 }
 
@@ -26,10 +29,11 @@ export function useMyResponse(vacancyId) {
  */
 export function useMyResponses() {
   const firebase = useFirebase();
+  const { userId } = useSession();
   return useLiveList({
     queryKey: ['responses', 'sent'],
     subscribe: (options, onData, onError) =>
-      subscribeToMyResponses(firebase, options, onData, onError),
+      subscribeToMyResponses(firebase, { ...options, userId }, onData, onError),
   });
 }
 
@@ -40,10 +44,16 @@ export function useMyResponses() {
  */
 export function useVacancyResponses(vacancyId, statuses) {
   const firebase = useFirebase();
+  const { userId } = useSession();
   return useLiveList({
     queryKey: ['responses', 'received', vacancyId, statuses],
     subscribe: (options, onData, onError) =>
-      subscribeToVacancyResponses(firebase, { ...options, vacancyId, statuses }, onData, onError),
+      subscribeToVacancyResponses(
+        firebase,
+        { ...options, userId, vacancyId, statuses },
+        onData,
+        onError,
+      ),
   });
 }
 

@@ -11,12 +11,8 @@ import { collection, doc, limit, orderBy, query, where } from 'firebase/firestor
 /** @typedef {import('@podmoga/mobile/core/firebase/createFirebaseClient.js').FirebaseClient} FirebaseClient */
 /** @typedef {import('@podmoga/domain').VacancyResponse} VacancyResponse */
 
-function queryOwnResponses({ firestore, auth }, partyField, ...constraints) {
-  return query(
-    collection(firestore, COLLECTION.RESPONSES),
-    where(partyField, '==', auth.currentUser.uid),
-    ...constraints,
-  );
+function queryResponses({ firestore }, ...constraints) {
+  return query(collection(firestore, COLLECTION.RESPONSES), ...constraints);
 }
 
 /**
@@ -39,39 +35,43 @@ export function setResponseStatus(firebase, change) {
 
 /**
  * @param {FirebaseClient} firebase
- * @param {string} vacancyId
+ * @param {{userId: string, vacancyId: string}} ids
  * @param {(response: VacancyResponse | null) => void} onData `null` until the user responds.
  * @param {(error: Error) => void} [onError]
  * @returns {() => void} Stops listening.
  */
-export function subscribeToMyResponse({ firestore, auth }, vacancyId, onData, onError) {
-  const responseId = getResponseId({ vacancyId, workerId: auth.currentUser.uid });
+export function subscribeToMyResponse({ firestore }, { userId, vacancyId }, onData, onError) {
+  const responseId = getResponseId({ vacancyId, workerId: userId });
   return subscribeToDocument(doc(firestore, COLLECTION.RESPONSES, responseId), onData, onError);
 }
 
 /**
  * @param {FirebaseClient} firebase
- * @param {{itemLimit: number}} options
+ * @param {{userId: string, itemLimit: number}} options
  * @param {(responses: VacancyResponse[]) => void} onData The last changed come first.
  * @param {(error: Error) => void} [onError]
  * @returns {() => void} Stops listening.
  */
-export function subscribeToMyResponses(firebase, { itemLimit }, onData, onError) {
-  const constraints = [orderBy('updatedAt', 'desc'), limit(itemLimit)];
-  return subscribeToQuery(queryOwnResponses(firebase, 'workerId', ...constraints), onData, onError);
+export function subscribeToMyResponses(firebase, { userId, itemLimit }, onData, onError) {
+  const constraints = [
+    where('workerId', '==', userId),
+    orderBy('updatedAt', 'desc'),
+    limit(itemLimit),
+  ];
+  return subscribeToQuery(queryResponses(firebase, ...constraints), onData, onError);
 }
 
 /**
  * @param {FirebaseClient} firebase
- * @param {{vacancyId: string, statuses: string[], itemLimit: number}} options
+ * @param {{userId: string, vacancyId: string, statuses: string[], itemLimit: number}} options
  * @param {(responses: VacancyResponse[]) => void} onData The newest come first.
  * @param {(error: Error) => void} [onError]
  * @returns {() => void} Stops listening.
  */
 export function subscribeToVacancyResponses(firebase, options, onData, onError) {
-  const responsesQuery = queryOwnResponses(
+  const responsesQuery = queryResponses(
     firebase,
-    'employerId',
+    where('employerId', '==', options.userId),
     where('vacancyId', '==', options.vacancyId),
     where('status', 'in', options.statuses),
     orderBy('createdAt', 'desc'),
@@ -82,12 +82,16 @@ export function subscribeToVacancyResponses(firebase, options, onData, onError) 
 
 /**
  * @param {FirebaseClient} firebase
- * @param {string[]} vacancyIds From 1 to 30 ids.
+ * @param {{userId: string, vacancyIds: string[]}} ids `vacancyIds` holds from 1 to 30 ids.
  * @returns {Promise<string[]>} Those of `vacancyIds` to which the user has responded.
  */
-export async function readRespondedVacancyIds(firebase, vacancyIds) {
-  const constraints = [where('vacancyId', 'in', vacancyIds), limit(vacancyIds.length)];
-  const responses = await readQuery(queryOwnResponses(firebase, 'workerId', ...constraints));
+export async function readRespondedVacancyIds(firebase, { userId, vacancyIds }) {
+  const constraints = [
+    where('workerId', '==', userId),
+    where('vacancyId', 'in', vacancyIds),
+    limit(vacancyIds.length),
+  ];
+  const responses = await readQuery(queryResponses(firebase, ...constraints));
   return responses.map((response) => response.vacancyId);
 }
 

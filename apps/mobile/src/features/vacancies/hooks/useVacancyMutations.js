@@ -1,4 +1,5 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useMutation } from '@tanstack/react-query';
 import { deleteVacancy, saveVacancy, setVacancyStatus } from '../services/vacancyService.js';
 
@@ -7,7 +8,8 @@ import { deleteVacancy, saveVacancy, setVacancyStatus } from '../services/vacanc
  */
 export function useSaveVacancy() {
   const firebase = useFirebase();
-  return useMutation({ mutationFn: (values) => saveVacancy(firebase, values) });
+  const { userId } = useSession();
+  return useMutation({ mutationFn: (values) => saveVacancy(firebase, { userId, values }) });
 }
 
 /**

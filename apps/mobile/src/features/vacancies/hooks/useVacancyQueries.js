@@ -1,5 +1,6 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
+import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useLiveList } from '@podmoga/mobile/features/responses/hooks/useLiveList.js';
 import { useQuery } from '@tanstack/react-query';
 import {
@@ -29,9 +30,10 @@ export function useVacancy(vacancyId) {
  */
 export function useEditableVacancy(vacancyId) {
   const firebase = useFirebase();
+  const { userId } = useSession();
   return useQuery({
     queryKey: ['vacancy', vacancyId, 'editable'],
-    queryFn: () => readEditableVacancy(firebase, vacancyId),
+    queryFn: () => readEditableVacancy(firebase, { userId, vacancyId }),
     gcTime: 0,
   });
 }
@@ -41,9 +43,10 @@ export function useEditableVacancy(vacancyId) {
  */
 export function useMyVacancies() {
   const firebase = useFirebase();
+  const { userId } = useSession();
   return useLiveList({
     queryKey: ['myVacancies'],
     subscribe: (options, onData, onError) =>
-      subscribeToMyVacancies(firebase, options, onData, onError),
+      subscribeToMyVacancies(firebase, { ...options, userId }, onData, onError),
   });
 }

@@ -28,10 +28,6 @@ function getVacancyReference({ firestore }, vacancyId) {
   return doc(firestore, COLLECTION.VACANCIES, vacancyId);
 }
 
-function getAddressKey({ auth }, vacancyId) {
-  return { userId: auth.currentUser.uid, addressId: vacancyId };
-}
-
 /**
  * @param {FirebaseClient} firebase
  * @returns {string} A new id, made on the device so that a repeated save creates no duplicate.
@@ -43,10 +39,11 @@ export function createVacancyId({ firestore }) {
 /**
  * Creates a draft or updates a vacancy, together with its private address.
  * @param {FirebaseClient} firebase
- * @param {object} values The result of `vacancyDraftSchema`, with `id`.
+ * @param {{userId: string, values: object}} change `values` is the result of `vacancyDraftSchema`,
+ *   with `id`.
  * @returns {Promise<void>}
  */
-export async function saveVacancy(firebase, values) {
+export async function saveVacancy(firebase, { userId, values }) {
   const reference = getVacancyReference(firebase, values.id);
   const content = { ...buildVacancyContent(values), updatedAt: serverTimestamp() };
   const batch = writeBatch(firebase.firestore);
@@ -54,25 +51,25 @@ export async function saveVacancy(firebase, values) {
   if (await readDocument(reference)) {
     batch.update(reference, content);
   } else {
-    const employerId = firebase.auth.currentUser.uid;
-    batch.set(reference, { ...buildNewVacancy({ employerId, cityId: values.cityId }), ...content });
+    const draft = buildNewVacancy({ employerId: userId, cityId: values.cityId });
+    batch.set(reference, { ...draft, ...content });
   }
-  addAddressWrite(firebase, batch, { ...getAddressKey(firebase, values.id), text: values.address });
+  addAddressWrite(firebase, batch, { userId, addressId: values.id, text: values.address });
   await awaitWrite(batch.commit());
 }
 
 /**
  * @param {FirebaseClient} firebase
- * @param {string} vacancyId
+ * @param {{userId: string, vacancyId: string}} ids
  * @returns {Promise<(Vacancy & {point: object | null, address: string}) | null>} The user's own
  *   vacancy with its private address; `null` for a missing or a foreign one.
  */
-export async function readEditableVacancy(firebase, vacancyId) {
+export async function readEditableVacancy(firebase, { userId, vacancyId }) {
   const [vacancy, address] = await Promise.all([
     readDocument(getVacancyReference(firebase, vacancyId)),
-    readAddress(firebase, getAddressKey(firebase, vacancyId)),
+    readAddress(firebase, { userId, addressId: vacancyId }),
   ]);
-  if (vacancy?.employerId !== firebase.auth.currentUser.uid) return null;
+  if (vacancy?.employerId !== userId) return null;
   return { ...vacancy, point: getListingPoint(vacancy), address };
 }
 
@@ -89,15 +86,15 @@ export function subscribeToVacancy(firebase, vacancyId, onData, onError) {
 
 /**
  * @param {FirebaseClient} firebase
- * @param {{itemLimit: number}} options
+ * @param {{userId: string, itemLimit: number}} options
  * @param {(vacancies: Vacancy[]) => void} onData
  * @param {(error: Error) => void} [onError]
  * @returns {() => void} Stops listening.
  */
-export function subscribeToMyVacancies({ firestore, auth }, { itemLimit }, onData, onError) {
+export function subscribeToMyVacancies({ firestore }, { userId, itemLimit }, onData, onError) {
   const vacanciesQuery = query(
     collection(firestore, COLLECTION.VACANCIES),
-    where('employerId', '==', auth.currentUser.uid),
+    where('employerId', '==', userId),
     // The descending order of the values is the display order: published, paused, draft, closed.
     orderBy('status', 'desc'),
     orderBy('updatedAt', 'desc'),
