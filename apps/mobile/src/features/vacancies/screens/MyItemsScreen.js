@@ -32,8 +32,8 @@ export function MyItemsScreen({ navigation }) {
     <Screen large title={t('myItems.title')}>
       <ChipRow>
         {renderLink('Favorites', 'heart-outline', t('myItems.favorites'))}
-        {renderLink('SavedSearches', 'notifications-outline', t('myItems.savedSearches'))}
         {isWorker && renderLink('MyReviews', 'star-outline', t('myItems.reviews'))}
+        {renderLink('SavedSearches', 'notifications-outline', t('myItems.savedSearches'))}
       </ChipRow>
       <List header={header} />
     </Screen>
