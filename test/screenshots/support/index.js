@@ -1,10 +1,26 @@
 import { resolve } from 'node:path';
-import { expectAccessible, test } from '@podmoga/test/e2e/support/index.js';
+import { expect, expectAccessible, test } from '@podmoga/test/e2e/support/index.js';
 
 export { TEST_LOGINS } from '@podmoga/dev-seed/testLogins.js';
 export * from '@podmoga/test/e2e/support/index.js';
 
 const OUTPUT_DIRECTORY = resolve(import.meta.dirname, '../../../screenshots');
+
+/** Sheets and dialogs are animated from JavaScript, which Playwright cannot fast-forward. */
+async function waitUntilModalsSettle(page) {
+  const readLayout = () =>
+    page.$$eval('[aria-modal] > * > *, [aria-modal] > * > * > *', (layers) =>
+      layers.map(({ style }) => style.cssText).join(),
+    );
+  let previousLayout;
+  async function isSettled() {
+    const layout = await readLayout();
+    const isUnchanged = layout === previousLayout;
+    previousLayout = layout;
+    return isUnchanged;
+  }
+  await expect.poll(isSettled, { intervals: [120] }).toBe(true);
+}
 
 /**
  * Writes `screenshots/<variant>/<name>.png` once fonts and images have loaded, and runs axe.
@@ -19,6 +35,8 @@ export async function captureScreen(page, name) {
     return [...document.images].every((image) => image.complete);
   });
   const path = resolve(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`);
+  await page.mouse.move(0, 0);
+  await waitUntilModalsSettle(page);
   await page.screenshot({ path, animations: 'disabled' });
   await expectAccessible(page, name);
 }
