@@ -70,8 +70,11 @@ service cloud.firestore {
       return isIntegerOrNull(value, 1, 10000000);
     }
 
+    // The app cannot format a date such as February 30, and every reader of the listing formats it.
     function isDateOrNull(value) {
-      return value == null || value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value == null || (value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10])
+        && int(value[5:7]) >= 1 && int(value[5:7]) <= 12);
     }
 
     function isEnumList(value, allowedValues) {
@@ -200,7 +203,8 @@ service cloud.firestore {
     }
 
     match /publicUsers/{userId} {
-      allow read: if isSignedIn();
+      allow get: if isSignedIn();
+      allow list: if isSignedIn() && request.query.limit <= 30;
     }
 
     match /deviceTokens/{tokenId} {

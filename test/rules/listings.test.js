@@ -94,6 +94,8 @@ describe('workerProfiles', () => {
     ...Object.values(AVAILABILITY).map((availability) => ({ availability })),
     { birthYear: CURRENT_YEAR - LIMITS.WORKER_MIN_AGE },
     { skills: ['Первая помощь 🩹'] },
+    { availableFrom: '2028-02-29' },
+    { availableFrom: '2027-09-08' },
     { published: false, categories: [], birthYear: null },
   ])('accepts %j', async (fields) => {
     expect(await canUpdate(PROFILE, fields)).toBe(true);
@@ -115,6 +117,8 @@ describe('workerProfiles', () => {
     { experienceYears: -1 },
     { availability: 'retired' },
     { availableFrom: '2027-13-01' },
+    { availableFrom: '2027-02-29' },
+    { availableFrom: '2027-04-31' },
   ])('refuses %j', async (fields) => {
     expect(await canUpdate(PROFILE, fields)).toBe(false);
   });

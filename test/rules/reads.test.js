@@ -140,7 +140,12 @@ describe('querying a collection', () => {
     const ids = Array.from({ length: 30 }, (_value, index) => `user${index}`);
     await patchDocuments(Object.fromEntries(ids.map((id) => [`publicUsers/${id}`, {}])));
     const publicUsers = collection(getDb('employer'), 'publicUsers');
-    expect((await getDocs(query(publicUsers, where(documentId(), 'in', ids)))).size).toBe(30);
+    const request = getDocs(query(publicUsers, where(documentId(), 'in', ids), limit(30)));
+    expect((await request).size).toBe(30);
+  });
+
+  it('denies reading all public users in one query', async () => {
+    expect(await isAllowed(getDocs(collection(getDb('employer'), 'publicUsers')))).toBe(false);
   });
 
   it('denies a listing query with a limit over 1,000', async () => {
