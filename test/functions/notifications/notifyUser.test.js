@@ -86,6 +86,30 @@ describe('notifyUser', () => {
     },
   );
 
+  it.each([
+    [NOTIFICATION_KIND.RESPONSE_STATUS_CHANGED, 0],
+    [NOTIFICATION_KIND.HIRED, 0],
+    [NOTIFICATION_KIND.VACANCY_CLOSED, 0],
+    [NOTIFICATION_KIND.REVIEW_CREATED, 1],
+    [NOTIFICATION_KIND.INVITATION_STATUS_CHANGED, 1],
+  ])('pushes a %s of an actor on the block list %i times', async (kind, expectedCount) => {
+    const [user, actor] = await Promise.all([createRecipient(), createWorker()]);
+    await db.doc(`users/${user.id}/lists/blockedUsers`).set({ userIds: [actor.id] });
+    const params = { vacancyTitle: 'Няня', status: 'declined' };
+
+    await notifyUser(context, buildNotification(user, { kind, params, actorId: actor.id }));
+
+    expect(pushGateway.sent).toHaveLength(expectedCount);
+  });
+
+  it('stores nothing from an actor whom a moderator blocked', async () => {
+    const [user, actor] = await Promise.all([createRecipient(), createWorker({ blocked: true })]);
+
+    await notifyUser(context, buildNotification(user, { actorId: actor.id }));
+
+    expect(await readNotification(user)).toBeNull();
+  });
+
   it('deletes a token that the gateway rejects', async () => {
     const user = await createRecipient();
     pushGateway.rejectedTokens.add('phone');

@@ -1,6 +1,14 @@
 import { COLLECTION, DomainError, ERROR_CODE, USER_LIST } from '@podmoga/domain';
 
 /**
+ * @param {FirebaseFirestore.DocumentSnapshot} user A `users` document.
+ * @returns {boolean} Whether the account exists and is neither blocked nor being deleted.
+ */
+export function isAccountActive(user) {
+  return user.exists && !user.get('blocked') && !user.get('deleting');
+}
+
+/**
  * Whether two users may reach each other: both accounts are active and neither blocked the other.
  * @param {import('../createFunctions.js').Context} context
  * @param {string} firstUserId
@@ -17,11 +25,10 @@ export async function isContactAllowed({ db }, firstUserId, secondUserId) {
     ...userReferences,
     ...listReferences,
   );
-  const isActive = (user) => user.exists && !user.get('blocked') && !user.get('deleting');
   const includesUser = (list, userId) => (list.get('userIds') ?? []).includes(userId);
   return (
-    isActive(firstUser) &&
-    isActive(secondUser) &&
+    isAccountActive(firstUser) &&
+    isAccountActive(secondUser) &&
     !includesUser(firstList, secondUserId) &&
     !includesUser(secondList, firstUserId)
   );

@@ -5,7 +5,6 @@ import {
   getMessagePreview,
   getOtherParticipantId,
 } from '@podmoga/domain';
-import { isContactAllowed } from '@podmoga/functions/core/contactPermission.js';
 import { defineTrigger } from '@podmoga/functions/core/definitions.js';
 import { hasChangedFields, readDocument } from '@podmoga/functions/core/documents.js';
 import { notifyUser } from '../notifications/notifyUser.js';
@@ -21,7 +20,6 @@ async function notifyRecipient(context, conversation, messageId) {
   if (message?.kind !== MESSAGE_KIND.TEXT || message.hidden || message.readAt) return;
 
   const recipientId = getOtherParticipantId(conversation, message.senderId);
-  if (!(await isContactAllowed(context, message.senderId, recipientId))) return;
   await notifyUser(context, {
     id: `message_${conversation.id}_${messageId}`,
     userId: recipientId,

@@ -10,7 +10,7 @@ import {
   getParticipantRole,
   setInvitationStatusSchema,
 } from '@podmoga/domain';
-import { isContactAllowed } from '@podmoga/functions/core/contactPermission.js';
+import { assertContactAllowed } from '@podmoga/functions/core/contactPermission.js';
 import { defineCallable } from '@podmoga/functions/core/definitions.js';
 import { readDocument } from '@podmoga/functions/core/documents.js';
 import { notifyUser } from '../notifications/notifyUser.js';
@@ -74,15 +74,13 @@ export const setInvitationStatus = defineCallable({
 
     // A user can still withdraw from a meeting with someone whom they have blocked.
     const recipientId = getOtherParticipantId(conversation, user.id);
-    const isReachable = await isContactAllowed(context, user.id, recipientId);
-    if (!isReachable && status === INVITATION_STATUS.ACCEPTED) {
-      throw new DomainError(ERROR_CODE.USER_UNAVAILABLE);
+    if (status === INVITATION_STATUS.ACCEPTED) {
+      await assertContactAllowed(context, user.id, recipientId);
     }
 
     const invitation = await context.db.runTransaction((transaction) =>
       storeStatus(context, transaction, { conversation, messageId, status, role }),
     );
-    if (!isReachable) return;
     await notifyUser(context, {
       id: `invitation_${conversationId}_${messageId}_${status}`,
       userId: recipientId,

@@ -6,12 +6,19 @@ import {
 } from '@podmoga/domain';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
-import { readDocument } from '../../core/documents.js';
+import { isContactAllowed } from '@podmoga/functions/core/contactPermission.js';
+import { readDocument } from '@podmoga/functions/core/documents.js';
 import { sendPush } from './sendPush.js';
 
 const NOTIFICATION_RETENTION_MS = 60 * DAY_MS;
 // Longer than the 24 hours for which a failed trigger is retried.
 const RECEIPT_RETENTION_MS = 2 * DAY_MS;
+
+// A worker can reply to any review, and nobody should travel to a cancelled interview.
+const KINDS_EXEMPT_FROM_BLOCKING = [
+  NOTIFICATION_KIND.REVIEW_CREATED,
+  NOTIFICATION_KIND.INVITATION_STATUS_CHANGED,
+];
 
 /** Rejects with `ALREADY_EXISTS` for a repeated `id`. */
 function storeNotification(userReference, { id, ...fields }, nowMs) {
@@ -32,8 +39,9 @@ function storeNotification(userReference, { id, ...fields }, nowMs) {
 
 /**
  * Notifies a user once per `id`: in the app's list, and by push where their settings allow it.
+ * It skips the event of an actor who may not contact the user, since `params` carry their text.
  * A failure is logged and never fails the calling action.
- * @param {import('../../createFunctions.js').Context} context
+ * @param {import('@podmoga/functions/createFunctions.js').Context} context
  * @param {object} notification
  * @param {string} notification.id Derived from the event, so that a replay is ignored.
  * @param {string} notification.userId The recipient.
@@ -49,6 +57,9 @@ export async function notifyUser(
 ) {
   const notification = { id, kind, actorId, params, target };
   try {
+    const needsPermission = actorId && !KINDS_EXEMPT_FROM_BLOCKING.includes(kind);
+    if (needsPermission && !(await isContactAllowed(context, actorId, userId))) return;
+
     const userReference = context.db.collection(COLLECTION.USERS).doc(userId);
     const user = await readDocument(userReference);
     if (!user || user.deleting || user.blocked) return;
@@ -58,7 +69,8 @@ export async function notifyUser(
       await sendPush(context, user, notification);
     }
   } catch (error) {
-    if (error.code !== GrpcStatus.ALREADY_EXISTS)
+    if (error.code !== GrpcStatus.ALREADY_EXISTS) {
       logger.error('notifyUser failed', { kind }, error);
+    }
   }
 }

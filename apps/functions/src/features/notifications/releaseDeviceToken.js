@@ -1,5 +1,5 @@
 import { COLLECTION } from '@podmoga/domain';
-import { defineTrigger } from '../../core/definitions.js';
+import { defineTrigger } from '@podmoga/functions/core/definitions.js';
 
 /** Leaves a push token with the account that registered it last. */
 export const releaseDeviceToken = defineTrigger({

@@ -1,5 +1,5 @@
 import { COLLECTION, describeNotification } from '@podmoga/domain';
-import { readDocument } from '../../core/documents.js';
+import { readDocument } from '@podmoga/functions/core/documents.js';
 
 const MAX_DEVICE_COUNT = 10;
 
@@ -10,7 +10,7 @@ async function readActorName(db, actorId) {
 
 /**
  * Pushes a notification to the user's most recently registered devices, in the user's language.
- * @param {import('../../createFunctions.js').Context} context
+ * @param {import('@podmoga/functions/createFunctions.js').Context} context
  * @param {{id: string, language: string}} user
  * @param {{kind: string, actorId: string | null, params: object, target: object}} notification
  * @returns {Promise<void>} Rejects after every device has been tried, if any send failed.
