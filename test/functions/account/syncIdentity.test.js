@@ -91,6 +91,16 @@ it.each([
   expect(await readBadges()).toEqual([false, false, false]);
 });
 
+it('shows the photo only from the first publication on', async () => {
+  const { id } = await createWorker({ profile: { published: false, firstPublishedAt: null } });
+
+  await writeDocument(`workerProfiles/${id}`, { photoUrl: 'photo' });
+  expect(await readDocument(`publicUsers/${id}`)).toMatchObject({ photoUrl: null });
+
+  await writeDocument(`workerProfiles/${id}`, { published: true });
+  expect(await readDocument(`publicUsers/${id}`)).toMatchObject({ photoUrl: 'photo' });
+});
+
 it('withdraws the photo of a hidden profile', async () => {
   const { id } = await createWorker();
 

@@ -37,3 +37,16 @@ export async function forEachPage(query, handlePage, pageSize = DEFAULT_PAGE_SIZ
 export function hasChangedFields(before, after, fieldNames) {
   return fieldNames.some((name) => !isDeepStrictEqual(before?.[name], after?.[name]));
 }
+
+/**
+ * Updates an existing document when any of `fields` differs, so that a replay writes nothing.
+ * @param {FirebaseFirestore.Transaction} transaction
+ * @param {FirebaseFirestore.DocumentSnapshot} snapshot Read in `transaction`.
+ * @param {object} fields
+ * @returns {void}
+ */
+export function updateChangedFields(transaction, snapshot, fields) {
+  if (snapshot.exists && hasChangedFields(snapshot.data(), fields, Object.keys(fields))) {
+    transaction.update(snapshot.ref, fields);
+  }
+}

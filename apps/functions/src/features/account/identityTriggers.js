@@ -1,6 +1,6 @@
 import { COLLECTION } from '@podmoga/domain';
-import { defineTrigger } from '../../core/definitions.js';
-import { hasChangedFields } from '../../core/documents.js';
+import { defineTrigger } from '@podmoga/functions/core/definitions.js';
+import { hasChangedFields } from '@podmoga/functions/core/documents.js';
 import { syncIdentity } from './syncIdentity.js';
 
 function defineIdentityTrigger({ document, sourceFields }) {
@@ -22,7 +22,7 @@ export const syncIdentityOnUserWrite = defineIdentityTrigger({
 /** Runs `syncIdentity` when a worker profile changes. */
 export const syncIdentityOnProfileWrite = defineIdentityTrigger({
   document: `${COLLECTION.WORKER_PROFILES}/{userId}`,
-  sourceFields: ['photoUrl', 'birthYear', 'hidden'],
+  sourceFields: ['photoUrl', 'birthYear', 'hidden', 'published', 'firstPublishedAt'],
 });
 
 /** Runs `syncIdentity` when a verification changes. */

@@ -1,5 +1,6 @@
 import { COLLECTION, getCity, getCityDate, recordActivitySchema } from '@podmoga/domain';
-import { defineCallable } from '../../core/definitions.js';
+import { defineCallable } from '@podmoga/functions/core/definitions.js';
+import { updateChangedFields } from '@podmoga/functions/core/documents.js';
 
 /** Stores today's date, in the caller's city, as their last activity; at most once a day. */
 export const recordActivity = defineCallable({
@@ -14,11 +15,9 @@ export const recordActivity = defineCallable({
         db.collection(COLLECTION.PUBLIC_USERS).doc(user.id),
         db.collection(COLLECTION.WORKER_PROFILES).doc(user.id),
       );
-      for (const snapshot of snapshots) {
-        if (snapshot.exists && snapshot.get('lastActiveDate') !== lastActiveDate) {
-          transaction.update(snapshot.ref, { lastActiveDate });
-        }
-      }
+      snapshots.forEach((snapshot) =>
+        updateChangedFields(transaction, snapshot, { lastActiveDate }),
+      );
     });
   },
 });

@@ -8,8 +8,8 @@ import {
   ROLE,
   setUserRolesSchema,
 } from '@podmoga/domain';
-import { defineCallable } from '../../core/definitions.js';
-import { readDocument } from '../../core/documents.js';
+import { defineCallable } from '@podmoga/functions/core/definitions.js';
+import { readDocument } from '@podmoga/functions/core/documents.js';
 
 function assertRolesAllowed(user, roles) {
   if (!user || user.deleting) throw new DomainError(ERROR_CODE.UNAUTHENTICATED);

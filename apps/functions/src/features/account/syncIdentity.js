@@ -4,7 +4,7 @@ import {
   isVerificationCurrent,
   VERIFICATION_KIND,
 } from '@podmoga/domain';
-import { forEachPage, hasChangedFields } from '../../core/documents.js';
+import { forEachPage, updateChangedFields } from '@podmoga/functions/core/documents.js';
 
 /** Reads the source documents; resolves with `null` for a deleted user or one being deleted. */
 async function readIdentity(db, transaction, userId) {
@@ -25,23 +25,23 @@ async function readIdentity(db, transaction, userId) {
   return { user: user.data(), profile, displayName, hasPassport, verified };
 }
 
+/** Anyone signed in can list `publicUsers`, so a profile that was never published shows no photo. */
+function getPublicPhotoUrl(profile) {
+  const wasPublished = profile.get('published') || profile.get('firstPublishedAt');
+  return wasPublished && !profile.get('hidden') ? profile.get('photoUrl') : null;
+}
+
 function buildPublicFields({ user, profile, displayName, verified }) {
   if (user.blocked) {
     return { displayName: '', photoUrl: null, verified: false, callAllowed: false, blocked: true };
   }
   return {
     displayName,
-    photoUrl: profile.exists && !profile.get('hidden') ? profile.get('photoUrl') : null,
+    photoUrl: getPublicPhotoUrl(profile),
     verified,
     callAllowed: user.showPhone && Boolean(user.phone),
     blocked: false,
   };
-}
-
-function updateChangedFields(transaction, snapshot, fields) {
-  if (snapshot.exists && hasChangedFields(snapshot.data(), fields, Object.keys(fields))) {
-    transaction.update(snapshot.ref, fields);
-  }
 }
 
 function syncPublicUserAndProfile(db, userId) {
@@ -78,7 +78,7 @@ function syncVacancies(db, userId) {
 /**
  * Derives a user's `publicUsers` document, and the name and badge on their listings, from their
  * account, profile and verifications. It writes only what differs, so a replay changes nothing.
- * @param {import('../../createFunctions.js').Context} context
+ * @param {import('@podmoga/functions/createFunctions.js').Context} context
  * @param {string} userId
  * @returns {Promise<void>}
  */
