@@ -1,5 +1,6 @@
 import { DAY_MS, ERROR_CODE, HOUR_MS, MINUTE_MS } from '@podmoga/domain';
 import { setUpBackend } from '@podmoga/test/support/backend.js';
+import { logger } from 'firebase-functions/logger';
 
 const { callFunction, clock, createUser, db, emailSender, getSignInCode, smsSender } =
   setUpBackend();
@@ -108,13 +109,19 @@ it('refuses a sixteenth code in a day', async () => {
   await expectRefusal(requestCode(EMAIL), ERROR_CODE.RATE_LIMITED, { retryAt });
 });
 
-it('limits one IP address without affecting another', async () => {
-  await requestCode('first@example.com');
+it.each([
+  ['203.0.113.1', '203.0.113.1', '203.0.113.2'],
+  ['::ffff:203.0.113.1', '::ffff:203.0.113.1', '::ffff:203.0.113.2'],
+  ['2001:db8::1', '2001:db8:0:0:a:b:c:d', '2001:db8:0:1::1'],
+])('shares the limit of %s with %s but not with %s', async (ip, limitedIp, otherIp) => {
+  await requestCode('first@example.com', { ip });
   const references = await db.collection('rateLimits').listDocuments();
   await storeUses(references.find(({ id }) => id.startsWith('codeSendIp_')).id, 60);
 
-  await expectRefusal(requestCode(EMAIL), ERROR_CODE.RATE_LIMITED, { limit: 60 });
-  await expect(requestCode(EMAIL, { ip: '203.0.113.2' })).resolves.toBeNull();
+  const call = requestCode(EMAIL, { ip: limitedIp });
+
+  await expectRefusal(call, ERROR_CODE.RATE_LIMITED, { limit: 60 });
+  await expect(requestCode(EMAIL, { ip: otherIp })).resolves.toBeNull();
 });
 
 it('keeps e-mail working when the total SMS limit is reached', async () => {
@@ -122,6 +129,15 @@ it('keeps e-mail working when the total SMS limit is reached', async () => {
   await storeUses('codeSendTotal_phone', 1000);
 
   await expectRefusal(requestCode('+79161234568'), ERROR_CODE.RATE_LIMITED, { limit: 1000 });
+  await expect(requestCode(EMAIL)).resolves.toBeNull();
+});
+
+it('allows another request at once when the sent code could not be stored', async () => {
+  jest.spyOn(emailSender, 'send').mockImplementationOnce(async () => {
+    jest.spyOn(db, 'runTransaction').mockRejectedValueOnce(new Error('Firestore is unavailable'));
+  });
+  await expect(requestCode(EMAIL)).rejects.toThrow('Firestore is unavailable');
+
   await expect(requestCode(EMAIL)).resolves.toBeNull();
 });
 
@@ -137,6 +153,17 @@ describe('when the send fails', () => {
     await requestCode(EMAIL);
 
     expect(emailSender.sent).toHaveLength(1);
+  });
+
+  it('logs no address, in whatever form the server quotes it', async () => {
+    const logError = jest.spyOn(logger, 'error').mockImplementation(() => {});
+    const refusal = new Error('550 <user@xn--80a1acny.xn--p1ai> rejected');
+    jest.spyOn(emailSender, 'send').mockRejectedValueOnce(refusal);
+
+    await expectRefusal(requestCode('user@почта.рф'), ERROR_CODE.CODE_SEND_FAILED);
+
+    const expectedFields = { contactKind: 'email', reason: '550 [address] rejected' };
+    expect(logError).toHaveBeenCalledWith('sendCode failed', expectedFields);
   });
 
   it('keeps the previous code valid', async () => {

@@ -33,6 +33,16 @@ describe('verifyCode', () => {
     expect(user.consent.acceptedAt.toMillis()).toBe(clock.now());
   });
 
+  it('keeps the code valid when the token cannot be signed', async () => {
+    const code = await requestCode();
+    const signing = jest.spyOn(auth, 'createCustomToken');
+    signing.mockRejectedValueOnce(new Error('IAM is unavailable'));
+    await expect(verifyCode(code)).rejects.toThrow('IAM is unavailable');
+    signing.mockRestore();
+
+    await expect(verifyCode(code)).resolves.toHaveProperty('token');
+  });
+
   it('stores the cities in an empty database', async () => {
     await db.recursiveDelete(db.collection('cities'));
 
@@ -157,6 +167,14 @@ describe('linkContact', () => {
     await linkPhone(await requestCode(), user);
 
     expect(decodeToken(await verifyCode(await requestCode())).uid).toBe(user.id);
+  });
+
+  it('succeeds on a retry with the used code', async () => {
+    const user = await createUser();
+    const code = await requestCode();
+    await linkPhone(code, user);
+
+    await expect(linkPhone(code, user)).resolves.toBeNull();
   });
 
   it('links nothing with a wrong code', async () => {

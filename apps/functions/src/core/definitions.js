@@ -98,12 +98,14 @@ export function defineJob({ schedule, handler }) {
 
 /**
  * A public HTTP endpoint.
- * @param {{handler: (context: Context, request: object, response: object) => Promise<void>}} definition
+ * @param {object} definition
+ * @param {(context: Context, request: object, response: object) => Promise<void>} definition.handler
+ * @param {object} [definition.options] Runtime options such as `memory`.
  * @returns {Definition}
  */
-export function defineEndpoint({ handler }) {
+export function defineEndpoint({ handler, options }) {
   return (context) =>
-    onRequest({ region: context.settings.region }, (request, response) =>
+    onRequest({ region: context.settings.region, ...options }, (request, response) =>
       handler(context, request, response),
     );
 }

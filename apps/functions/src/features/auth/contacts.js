@@ -14,7 +14,7 @@ export function parseContact(phoneOrEmail) {
 
 /**
  * Finds the account of a contact. An account that is being deleted no longer holds its contacts.
- * @param {import('../../createFunctions.js').Context} context
+ * @param {import('@podmoga/functions/createFunctions.js').Context} context
  * @param {FirebaseFirestore.Transaction} transaction
  * @param {Contact} contact
  * @returns {Promise<FirebaseFirestore.QueryDocumentSnapshot | null>}

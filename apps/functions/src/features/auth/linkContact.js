@@ -1,5 +1,5 @@
 import { COLLECTION, DomainError, ERROR_CODE, linkContactSchema } from '@podmoga/domain';
-import { defineCallable } from '../../core/definitions.js';
+import { defineCallable } from '@podmoga/functions/core/definitions.js';
 import { findContactOwner, parseContact } from './contacts.js';
 import { redeemCode } from './signInCodes.js';
 
@@ -11,6 +11,8 @@ export const linkContact = defineCallable({
   schema: linkContactSchema,
   async handler(context, { input, user }) {
     const contact = parseContact(input.phoneOrEmail);
+    // A retry after a lost answer finds its code used and the contact already linked.
+    if (user[contact.kind] === contact.value) return;
     await redeemCode(context, { contact, code: input.code }, async (transaction) => {
       const owner = await findContactOwner(context, transaction, contact);
       if (owner && owner.id !== user.id) throw new DomainError(ERROR_CODE.CONTACT_TAKEN);

@@ -9,10 +9,11 @@ import {
   requestCodeSchema,
   SIGN_IN_CODE,
 } from '@podmoga/domain';
-import { defineCallable } from '../../core/definitions.js';
-import { readDocument } from '../../core/documents.js';
-import { checkRateLimit } from '../../core/rateLimits.js';
+import { defineCallable } from '@podmoga/functions/core/definitions.js';
+import { readDocument } from '@podmoga/functions/core/documents.js';
+import { checkRateLimit } from '@podmoga/functions/core/rateLimits.js';
 import { parseContact } from './contacts.js';
+import { getSubscriberAddress } from './getSubscriberAddress.js';
 import { sendCode } from './sendCode.js';
 import { calculateKeyedHash, FAILURE_LIMIT, getCodeReference } from './signInCodes.js';
 
@@ -45,7 +46,7 @@ function reserveSend(context, { contact, reference, ip }) {
 
     await checkRateLimits(context, transaction, [...CONTACT_LIMITS, FAILURE_LIMIT], reference.id);
     const recordRequest = await checkRateLimits(context, transaction, [
-      { ...IP_LIMIT, subjectId: calculateKeyedHash(context, ip) },
+      { ...IP_LIMIT, subjectId: calculateKeyedHash(context, getSubscriberAddress(ip)) },
       { ...TOTAL_LIMIT, subjectId: contact.kind },
     ]);
     recordRequest();
@@ -85,10 +86,11 @@ export const requestCode = defineCallable({
     await reserveSend(context, { contact, reference, ip });
     try {
       await sendCode(context, { contact, code, language: input.language });
+      await activateCode(context, { contact, reference, code });
     } catch (error) {
+      // The app takes a running resend delay to mean that a valid code was sent.
       await reference.set({ resendAt: null }, { merge: true });
       throw error;
     }
-    await activateCode(context, { contact, reference, code });
   },
 });

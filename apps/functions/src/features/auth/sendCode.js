@@ -27,7 +27,7 @@ const MESSAGE_BUILDERS = {
 
 /**
  * Sends a code by SMS or e-mail. Throws `SMS_UNAVAILABLE` or `CODE_SEND_FAILED`.
- * @param {import('../../createFunctions.js').Context} context
+ * @param {import('@podmoga/functions/createFunctions.js').Context} context
  * @param {{contact: import('./contacts.js').Contact, code: string, language: string}} message
  * @returns {Promise<void>}
  */
@@ -39,8 +39,8 @@ export async function sendCode({ smsSender, emailSender }, { contact, code, lang
     else await emailSender.send({ to, subject, text });
   } catch (error) {
     if (error instanceof DomainError) throw error;
-    // An SMTP refusal quotes the recipient.
-    const reason = error.message.replaceAll(to, '[contact]');
+    // An SMTP refusal quotes the recipient, possibly with a Punycode domain.
+    const reason = error.message.replace(/\S+@\S+/g, '[address]');
     logger.error('sendCode failed', { contactKind: contact.kind, reason });
     throw new DomainError(ERROR_CODE.CODE_SEND_FAILED);
   }

@@ -1,9 +1,9 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { COLLECTION, DAY_MS, DomainError, ERROR_CODE, SIGN_IN_CODE } from '@podmoga/domain';
-import { readDocument } from '../../core/documents.js';
-import { checkRateLimit } from '../../core/rateLimits.js';
+import { readDocument } from '@podmoga/functions/core/documents.js';
+import { checkRateLimit } from '@podmoga/functions/core/rateLimits.js';
 
-/** @typedef {import('../../createFunctions.js').Context} Context */
+/** @typedef {import('@podmoga/functions/createFunctions.js').Context} Context */
 /** @typedef {import('./contacts.js').Contact} Contact */
 
 /** Wrong codes for one contact, across resends. */

@@ -5,9 +5,9 @@ import {
   ERROR_CODE,
   verifyCodeSchema,
 } from '@podmoga/domain';
-import { defineCallable } from '../../core/definitions.js';
-import { hasChangedFields } from '../../core/documents.js';
-import { storeCities } from '../../core/storeCities.js';
+import { defineCallable } from '@podmoga/functions/core/definitions.js';
+import { hasChangedFields } from '@podmoga/functions/core/documents.js';
+import { storeCities } from '@podmoga/functions/core/storeCities.js';
 import { findContactOwner, parseContact } from './contacts.js';
 import { redeemCode } from './signInCodes.js';
 
@@ -44,14 +44,15 @@ export const verifyCode = defineCallable({
     const contact = parseContact(phoneOrEmail);
     const consent = versions && { ...versions, acceptedAt: new Date(context.clock.now()) };
 
-    const userId = await redeemCode(context, { contact, code }, async (transaction) => {
+    // Everything that can fail runs before the commit, so that the same code serves a retry.
+    return redeemCode(context, { contact, code }, async (transaction) => {
       const user = await findContactOwner(context, transaction, contact);
-      return user
+      const userId = user
         ? openAccount(transaction, user, consent)
         : createAccount(context, transaction, { contact, language, consent });
+      // The rules look up the city that the user chooses next.
+      await storeCities(context.db);
+      return { token: await context.auth.createCustomToken(userId) };
     });
-    // The rules look up the city that the user chooses next.
-    await storeCities(context.db);
-    return { token: await context.auth.createCustomToken(userId) };
   },
 });
