@@ -56,7 +56,7 @@ test('hints at a requirement on the worker, and not at the age of a child', asyn
   const title = page.getByRole('textbox', { name: 'Название' });
 
   await title.fill('Нужна женщина до 45 лет');
-  await expect(page.getByText('требования к полу, к возрасту')).toBeVisible();
+  await expect(page.getByText('требования к полу и к возрасту')).toBeVisible();
 
   await title.fill('Няня для девочки 3 лет');
   await expect(page.getByText('Закон запрещает')).toBeHidden();

@@ -6,8 +6,9 @@ const PAGE_SIZE = 20;
 const MAX_ITEM_LIMIT = 1000;
 
 /**
- * A live list for PagedList. A next page raises the listener's limit, so that an item that moves
- * between pages is neither lost nor repeated. The first page is stored for offline use.
+ * A live list for PagedList. A next page doubles the listener's limit, so that an item that moves
+ * between pages is neither lost nor repeated, and the total reads stay linear in the rows shown.
+ * The first page is stored for offline use.
  * Remount the caller when `queryKey` changes.
  * @param {{queryKey: unknown[], subscribe: (options: {itemLimit: number}, onData: Function,
  *   onError: Function) => () => void}} options
@@ -30,6 +31,9 @@ export function useLiveList({ queryKey, subscribe }) {
     fetchNextPage: () =>
       isAwaitingPage
         ? query.refetch()
-        : setPaging({ itemLimit: itemLimit + PAGE_SIZE, previousItems: query.data }),
+        : setPaging({
+            itemLimit: Math.min(itemLimit * 2, MAX_ITEM_LIMIT),
+            previousItems: query.data,
+          }),
   };
 }

@@ -10,7 +10,10 @@ function DiscriminationHint() {
   const texts = useWatch({ name: ['title', 'description'] });
   const traits = detectDiscriminatoryRequirements(texts.join('\n'));
   if (traits.length === 0) return null;
-  const traitList = traits.map((trait) => t(`discrimination.${trait}`)).join(', ');
+  const labels = traits.map((trait) => t(`discrimination.${trait}`));
+  const traitList = [labels.slice(0, -1).join(', '), labels[labels.length - 1]]
+    .filter(Boolean)
+    .join(t('discrimination.conjunction'));
   return (
     <Banner
       tone="warning"

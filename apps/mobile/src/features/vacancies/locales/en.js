@@ -103,6 +103,7 @@ export const en = {
   },
   discrimination: {
     title: 'The text seems to set requirements on {{traits}}',
+    conjunction: ' and ',
     sex: 'sex',
     age: 'age',
     ethnicity: 'ethnicity',
@@ -114,6 +115,7 @@ export const en = {
     publishedTitle: 'Vacancy published',
     publishedMessage:
       'We will tell you about responses. Meanwhile, you can write to anyone who fits.',
+    search: 'Search all helpers',
     emptyTitle: 'Nobody nearby yet',
     emptyMessage:
       'Everyone looking for this kind of work will see the vacancy. Responses will appear under My items.',

@@ -39,6 +39,11 @@ function MatchingWorkerList({ vacancy, header }) {
           categories={[vacancy.category]}
           title={t('matches.emptyTitle')}
           message={t('matches.emptyMessage')}
+          secondaryAction={{
+            label: t('matches.search'),
+            icon: 'search',
+            onPress: () => navigation.popTo('Home', { screen: 'Search' }),
+          }}
         />
       }
     />

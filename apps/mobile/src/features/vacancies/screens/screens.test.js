@@ -37,6 +37,12 @@ describe('VacancyEditorScreen', () => {
     expect(screen.getByRole('radio', { name: 'Вахта' })).toBeChecked();
   });
 
+  it('hints at requirements on the worker', async () => {
+    await renderScreen(VacancyEditorScreen);
+    fireEvent.changeText(screen.getByLabelText('Название'), 'Нужна женщина до 45 лет');
+    expect(await screen.findByText(/требования к полу и к возрасту$/)).toBeOnTheScreen();
+  });
+
   it('asks before a template replaces typed text', async () => {
     await renderScreen(VacancyEditorScreen);
     fireEvent.changeText(screen.getByLabelText('Название'), 'Няня на лето');
