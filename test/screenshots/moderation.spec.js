@@ -6,6 +6,7 @@ import {
   openQueue,
   openVacancyReport,
   selectQueue,
+  waitForModalFade,
 } from '@podmoga/test/e2e/steps/moderation.js';
 import { captureScreen, expect, test, TEST_LOGINS } from './support/index.js';
 
@@ -42,7 +43,7 @@ test('verification queue', async ({ openApp, setOffline, t }) => {
 
   const title = t('verification:photo.passport.title');
   await getButton(page, t('verification:document.zoom', { title })).click();
-  await page.getByRole('heading', { name: title }).waitFor();
+  await waitForModalFade(page);
   await captureScreen(page, 'moderation-document-zoom');
   await getButton(page, t('ui:close')).click();
 

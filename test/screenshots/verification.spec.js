@@ -4,6 +4,7 @@ import {
   getButton,
   openCamera,
   openVerification,
+  waitForModalFade,
 } from '@podmoga/test/e2e/steps/moderation.js';
 import { captureScreen, expect, test } from './support/index.js';
 
@@ -24,6 +25,7 @@ test('worker form', async ({ factories, openApp, setOffline, t }) => {
 
   await openCamera(page, t, 'passport');
   await expect(getButton(page, t('verification:camera.takePicture'))).toBeEnabled();
+  await waitForModalFade(page);
   await captureScreen(page, 'verification-camera-passport');
   await getButton(page, t('verification:camera.takePicture')).click();
   await getButton(page, t('verification:camera.accept')).waitFor();
@@ -56,6 +58,7 @@ test('employer form and camera states', async ({ factories, openApp, t }) => {
     );
     await openCamera(page, t, 'selfieWithId');
     await expect(locator).toBeVisible();
+    await waitForModalFade(page);
     await captureScreen(page, name);
     await getButton(page.getByRole('dialog'), t('common:action.back')).click();
     await expect(page.getByRole('dialog')).toBeHidden();

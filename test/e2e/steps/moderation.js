@@ -128,3 +128,18 @@ export async function confirmUserAction(page, t, action) {
     page.getByRole('alert').getByText(t(`moderation:users.${action}.done`)),
   ).toBeVisible();
 }
+
+/**
+ * Waits for the end of a modal's fade, which JavaScript drives and Playwright cannot skip.
+ * @param {Page} page
+ * @returns {Promise<void>}
+ */
+export async function waitForModalFade(page) {
+  function isOpaque(element) {
+    return (
+      !element || (getComputedStyle(element).opacity === '1' && isOpaque(element.parentElement))
+    );
+  }
+  const heading = page.getByRole('dialog').getByRole('heading').first();
+  await expect.poll(() => heading.evaluate(isOpaque)).toBe(true);
+}

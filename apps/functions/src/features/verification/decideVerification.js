@@ -14,7 +14,6 @@ import { defineCallable } from '@podmoga/functions/core/definitions.js';
 import { readDocument } from '@podmoga/functions/core/documents.js';
 import { writeAuditEntry } from '../moderation/writeAuditEntry.js';
 import { notifyUser } from '../notifications/notifyUser.js';
-import { readImageMetadata } from './documentImages.js';
 
 const AUDIT_ACTION_BY_STATUS = {
   [VERIFICATION_STATUS.VERIFIED]: AUDIT_ACTION.APPROVE_VERIFICATION,
@@ -44,11 +43,12 @@ export const decideVerification = defineCallable({
     const { userId, kind } = await db.runTransaction(async (transaction) => {
       const verification = await readDocument(reference, transaction);
       assertDecidable(verification, { submissionId, moderatorId });
-      const images = await readImageMetadata(db, transaction, verification.docImageUrls);
 
       const nowMs = clock.now();
       const deleteAt = new Date(nowMs + VERIFICATION_LIMITS.IMAGE_RETENTION_MS);
-      images.forEach(({ ref }) => transaction.update(ref, { deleteAt }));
+      for (const imageId of verification.docImageUrls) {
+        transaction.update(db.collection(COLLECTION.IMAGES).doc(imageId), { deleteAt });
+      }
       transaction.update(reference, { status, reason, decidedAt: new Date(nowMs) });
       writeAuditEntry(context, transaction, {
         action: AUDIT_ACTION_BY_STATUS[status],

@@ -12,11 +12,14 @@ import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { Image } from 'expo-image';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCameraPermission } from '../hooks/useCameraPermission.js';
 import { FramingGuide } from './FramingGuide.js';
 
+const ASPECT_RATIO = 3 / 4;
+// The header, the instruction and the footer, which must stay visible on a small phone.
+const RESERVED_HEIGHT = 320;
 const CAMERA_STATUS = { STARTING: 'starting', READY: 'ready', FAILED: 'failed' };
 
 /** Takes a picture, and deletes its file unless the caller receives it through `acceptImage`. */
@@ -49,6 +52,7 @@ export function PhotoCapture({ photo, onAccept, onClose }) {
   const { t } = useTranslation('verification');
   const styles = useStyles();
   const { camera, imagePicker } = useAdapters();
+  const maxWidth = (useWindowDimensions().height - RESERVED_HEIGHT) * ASPECT_RATIO;
   const isGranted = useCameraPermission();
   const cameraRef = useRef(null);
   const [cameraStatus, setCameraStatus] = useState(CAMERA_STATUS.STARTING);
@@ -108,7 +112,7 @@ export function PhotoCapture({ photo, onAccept, onClose }) {
 
   return (
     <Screen scroll footer={footer} {...screenProps}>
-      <View style={styles.viewfinder}>
+      <View style={[styles.viewfinder, { maxWidth }]}>
         {isGranted && (
           <camera.CameraView
             ref={cameraRef}
@@ -140,7 +144,9 @@ export function PhotoCapture({ photo, onAccept, onClose }) {
 
 const useStyles = createStyles(({ colors, radius }) => ({
   viewfinder: {
-    aspectRatio: 3 / 4,
+    width: '100%',
+    alignSelf: 'center',
+    aspectRatio: ASPECT_RATIO,
     borderRadius: radius.lg,
     overflow: 'hidden',
     backgroundColor: colors.media,

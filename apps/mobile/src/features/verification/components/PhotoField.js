@@ -97,7 +97,7 @@ export function PhotoField({ photo, disabled }) {
 }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radius.lg },
   tile: {
     width: 84,
     height: 84,

@@ -26,7 +26,7 @@ function DocumentNumberField({ editable }) {
     <FormTextField
       name="documentNumber"
       label={t('form.documentNumber')}
-      placeholder="45 12 345678"
+      placeholder={t('form.documentNumberExample')}
       hint={t('form.documentNumberHint')}
       editable={editable}
       autoCapitalize="characters"

@@ -15,27 +15,32 @@ import { submitVerification } from '../services/verificationService.js';
 export function useSubmitVerification(kind) {
   const firebase = useFirebase();
   const upload = useImageUpload(IMAGE_KIND.IDENTITY_DOCUMENT);
-  const [imageIdsByImage] = useState(() => new Map());
+  // The form clones its values for each submit, so only `uri` identifies a photo across retries.
+  const [uploadsByUri] = useState(() => new Map());
   const [uploadedCount, setUploadedCount] = useState(0);
+
+  async function uploadOnce(image) {
+    if (!uploadsByUri.has(image.uri)) uploadsByUri.set(image.uri, { image, imageId: null });
+    const entry = uploadsByUri.get(image.uri);
+    if (!entry.imageId) entry.imageId = (await upload.mutateAsync({ image: entry.image })).imageId;
+    return entry.imageId;
+  }
 
   const mutation = useMutation({
     // The variables hold the whole document number, so they leave memory with the form.
     gcTime: 0,
     async mutationFn(values) {
-      const images = VERIFICATION_PHOTOS[kind].map((photo) => values[photo]);
-      for (const [index, image] of images.entries()) {
-        setUploadedCount(index);
-        if (imageIdsByImage.has(image)) continue;
-        const { imageId } = await upload.mutateAsync({ image });
-        imageIdsByImage.set(image, imageId);
+      const imageIds = [];
+      for (const photo of VERIFICATION_PHOTOS[kind]) {
+        setUploadedCount(imageIds.length);
+        imageIds.push(await uploadOnce(values[photo]));
       }
-      setUploadedCount(images.length);
-      const imageIds = images.map((image) => imageIdsByImage.get(image));
+      setUploadedCount(imageIds.length);
       await submitVerification(firebase, { ...values, kind, imageIds });
     },
     onError(error) {
       // The server deletes an upload that stays unsubmitted for a day.
-      if (error.code === ERROR_CODE.NOT_FOUND) imageIdsByImage.clear();
+      if (error.code === ERROR_CODE.NOT_FOUND) uploadsByUri.clear();
     },
   });
   return { ...mutation, uploadedCount };

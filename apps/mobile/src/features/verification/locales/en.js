@@ -41,12 +41,13 @@ export const en = {
     intro: {
       worker_passport: 'Your profile gets a verified badge. Families filter candidates by it.',
       employer_id:
-        'Your vacancies and chats get a verified badge, so helpers know you are a real family.',
+        'Your vacancies and chats get a verified badge, so helpers feel safer responding.',
     },
     name: 'Name as on your ID',
     nameHint: 'It becomes your account name. The surname is optional.',
     addPhoto: 'Open camera',
     documentNumber: 'Series and number',
+    documentNumberExample: 'For example, 45 12 345678',
     documentNumberHint: 'We keep only the last 4 digits',
     factsTitle: 'To be compared with the passport',
     facts: '{{displayName}}, born {{birthYear}}',
