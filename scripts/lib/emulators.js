@@ -12,10 +12,11 @@ export const PROJECT_ID = 'demo-podmoga';
 const DISCOVERY_TIMEOUT_SECONDS = 120;
 
 /** Writes firebase.dev.json into runDirectory, with this run's addresses and paths. */
-async function writeConfig({ runDirectory, host, ports }) {
+async function writeConfig({ runDirectory, host, ports, functionsDirectory }) {
   const config = JSON.parse(await readFile(resolveRoot('firebase.dev.json'), 'utf8'));
   config.firestore.rules = resolveRoot(config.firestore.rules);
-  config.functions.source = relative(runDirectory, resolveRoot(config.functions.source));
+  const source = functionsDirectory ?? resolveRoot(config.functions.source);
+  config.functions.source = relative(runDirectory, source);
   for (const name of ['auth', 'firestore', 'functions']) {
     config.emulators[name] = { host, port: ports[name] };
   }
@@ -39,6 +40,7 @@ async function callHub(ports, path) {
  * @param {import('./ports.js').Ports} [options.ports]
  * @param {string} [options.host] The address that Auth, Firestore and Functions bind to.
  * @param {string} [options.dataDirectory] Imported at start and exported at stop.
+ * @param {string} [options.functionsDirectory] A functions package to serve instead of dev/functions.
  * @param {(line: string) => void} [options.onLog] Receives the output that follows the start.
  * @returns {Promise<{
  *   exited: Promise<number>,
@@ -51,6 +53,7 @@ export async function startEmulators({
   ports = getTestPorts(),
   host = LOOPBACK_HOST,
   dataDirectory,
+  functionsDirectory,
   onLog = () => {},
 }) {
   const firebasePath = findExecutable(['firebase'], 'Run: npm install --global firebase-tools');
@@ -60,7 +63,7 @@ export async function startEmulators({
   // The CLI keeps its hub locator in TMPDIR, so concurrent runs each need their own.
   const runDirectory = await mkdtemp(join(tmpdir(), 'podmoga-'));
   addCleanup(() => rm(runDirectory, { recursive: true, force: true }));
-  await writeConfig({ runDirectory, host, ports });
+  await writeConfig({ runDirectory, host, ports, functionsDirectory });
 
   const args = ['emulators:start', '--project', PROJECT_ID, '--only', only.join(',')];
   // With an inspector, all functions share one process instead of taking one each.

@@ -6,16 +6,19 @@ const HOST = '127.0.0.1';
 
 /**
  * Starts an SMTP server on a free loopback port. It accepts any login and records each mail.
- * @param {{print?: (line: string) => void}} [options]
+ * @param {{print?: (line: string) => void, tls?: {key: Buffer, cert: Buffer}}} [options] With `tls`
+ *   it offers STARTTLS.
  * @returns {Promise<{
  *   host: string,
  *   port: number,
  *   received: Array<import('./fakeEmailSender.js').Email & {from: string}>,
+ *   logins: Array<{username: string, password: string}>,
  *   stop: () => Promise<void>
  * }>}
  */
-export async function startSmtpServer({ print } = {}) {
+export async function startSmtpServer({ print, tls } = {}) {
   const received = [];
+  const logins = [];
 
   async function recordMail(stream, { envelope }) {
     const { subject, text, html } = await simpleParser(stream);
@@ -28,9 +31,12 @@ export async function startSmtpServer({ print } = {}) {
   const server = new SMTPServer({
     authOptional: true,
     allowInsecureAuth: true,
-    disabledCommands: ['STARTTLS'],
+    ...(tls ?? { disabledCommands: ['STARTTLS'] }),
     disableReverseLookup: true,
-    onAuth: ({ username }, session, callback) => callback(null, { user: username }),
+    onAuth({ username, password }, session, callback) {
+      logins.push({ username, password });
+      callback(null, { user: username });
+    },
     onData: (stream, session, callback) =>
       recordMail(stream, session).then(() => callback(), callback),
   });
@@ -41,6 +47,7 @@ export async function startSmtpServer({ print } = {}) {
     host: HOST,
     port: listener.address().port,
     received,
+    logins,
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }
