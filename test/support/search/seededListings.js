@@ -33,6 +33,14 @@ const CATEGORIES = Object.values(CATEGORY);
 
 const pickPay = (random, unit) => Math.round(SEEDED_PAY[unit] * random.between(0.5, 1.5));
 
+let listingCount = 0;
+
+/** The random part shuffles the ids. It has 32 bits and can repeat, so a counter follows it. */
+function createListingId(random) {
+  listingCount += 1;
+  return `${Math.floor(random.between(2 ** 47, 2 ** 48)).toString(36)}-${listingCount}`;
+}
+
 function buildSeededWorker(random, id, fields) {
   const ratingCount = random.chance(0.4) ? 0 : Math.ceil(random.between(0, 4) ** 2);
   const starCount = Math.round(ratingCount * random.between(3, 5));
@@ -78,7 +86,7 @@ function buildSeededVacancy(random, id, fields) {
  * @returns {import('@podmoga/domain').Listing}
  */
 export function buildSeededListing(random, listingType, fields) {
-  const id = Math.floor(random.between(2 ** 47, 2 ** 48)).toString(36);
+  const id = createListingId(random);
   const build = listingType === LISTING_TYPE.WORKER ? buildSeededWorker : buildSeededVacancy;
   const document = build(random, id, {
     now: new Date(SEEDED_NOW_MS - random.between(0, 30.5 * DAY_MS)),
