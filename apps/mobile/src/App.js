@@ -32,7 +32,7 @@ export function App({ adapters, firebase, settings }) {
   const [i18n] = useState(() =>
     createI18n({ resources: TRANSLATIONS, language: selectLanguage(system.getLanguageCode()) }),
   );
-  useDeviceEvents(network, firebase.auth);
+  useDeviceEvents(network, firebase);
 
   return (
     <AppProviders adapters={adapters} firebase={firebase} settings={settings} i18n={i18n}>

@@ -1,8 +1,10 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 const JPEG_QUALITY = 0.8;
+const IOS_DISMISSAL_DURATION_MS = 600;
 
 // A cancelled picker has `assets: null`; a pending result may also be null or an error object.
 function toLocalImage(result) {
@@ -10,13 +12,23 @@ function toLocalImage(result) {
   return asset ? { uri: asset.uri, width: asset.width, height: asset.height } : null;
 }
 
-async function pickImage() {
-  return toLocalImage(await ImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'] }));
+// expo-image-picker resolves while its controller is still sliding out, and iOS drops a modal that
+// is presented during a dismissal. The library reports no event for the end of it.
+async function awaitPicker(pickerResult) {
+  const image = toLocalImage(await pickerResult);
+  if (image && Platform.OS === 'ios') {
+    await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+  }
+  return image;
 }
 
-async function takePhoto({ facing = 'back' } = {}) {
+function pickImage() {
+  return awaitPicker(ImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'] }));
+}
+
+function takePhoto({ facing = 'back' } = {}) {
   const cameraType = ImagePicker.CameraType[facing];
-  return toLocalImage(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'], cameraType }));
+  return awaitPicker(ImagePicker.launchCameraAsync({ mediaTypes: ['images'], cameraType }));
 }
 
 async function getPendingImage() {

@@ -1,12 +1,17 @@
 import * as Location from 'expo-location';
 
+// A new fix can take longer than the caller's timeout indoors, so a recent one is used first.
+const RECENT_FIX_OPTIONS = { maxAge: 120_000, requiredAccuracy: 200 };
+
 async function readPosition() {
   try {
-    const { coords } = await Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.Balanced,
-      // Android would otherwise show a "turn on location accuracy" dialog on every search.
-      mayShowUserSettingsDialog: false,
-    });
+    const { coords } =
+      (await Location.getLastKnownPositionAsync(RECENT_FIX_OPTIONS)) ??
+      (await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+        // Android would otherwise show a "turn on location accuracy" dialog on every search.
+        mayShowUserSettingsDialog: false,
+      }));
     return { lat: coords.latitude, lng: coords.longitude };
   } catch {
     // expo-location rejects without permission, with location services off and without a fix.

@@ -36,3 +36,12 @@ test('reports a permanently denied foreground permission', async () => {
 
   expect(await location.requestPermission()).toMatchObject(denial);
 });
+
+test('returns a recent fix without waiting for a new one', async () => {
+  Location.getLastKnownPositionAsync.mockResolvedValueOnce({
+    coords: { latitude: 55.7, longitude: 37.6 },
+  });
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+
+  expect(await location.getPosition({ timeoutMs: 5000 })).toEqual({ lat: 55.7, lng: 37.6 });
+});

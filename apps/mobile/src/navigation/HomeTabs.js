@@ -11,6 +11,7 @@ import { useReopenPickerScreen } from '../features/images/hooks/usePendingImage.
 import { MapScreen } from '../features/map/screens/MapScreen.js';
 import { SearchScreen } from '../features/search/screens/SearchScreen.js';
 import { MyItemsScreen } from '../features/vacancies/screens/MyItemsScreen.js';
+import { renderScreenLayout } from './renderScreenLayout.js';
 
 const Tabs = createBottomTabNavigator();
 
@@ -72,6 +73,7 @@ export function HomeTabs() {
 
   return (
     <Tabs.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,

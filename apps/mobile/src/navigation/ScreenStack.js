@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { renderScreenLayout } from './renderScreenLayout.js';
 
 const Stack = createNativeStackNavigator();
 
@@ -9,7 +10,7 @@ const Stack = createNativeStackNavigator();
  */
 export function ScreenStack({ screens }) {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

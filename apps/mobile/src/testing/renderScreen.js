@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
+import { cleanupAsync, renderAsync } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { isValidElement } from 'react';
 import { AppProviders } from '../AppProviders.js';
@@ -26,8 +26,12 @@ const SETTINGS = {
 };
 
 const firebaseApps = [];
+const queryClients = [];
 
 afterEach(async () => {
+  // Unmounting starts the garbage collection timers, so the clients are cleared after it.
+  await cleanupAsync();
+  queryClients.splice(0).forEach((queryClient) => queryClient.clear());
   await Promise.all(firebaseApps.splice(0).map(deleteApp));
   await AsyncStorage.clear();
 });
@@ -91,6 +95,7 @@ export async function renderScreen(
   };
   const adapters = createTestAdapters(adapterOverrides);
   const queryClient = createSeededQueryClient(queryData);
+  queryClients.push(queryClient);
   const i18n = createI18n({ resources: TRANSLATIONS, language });
   const storage = createUserStorage(session.userId);
   for (const [key, value] of Object.entries(storedValues)) await storage.setItem(key, value);

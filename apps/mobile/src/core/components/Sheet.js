@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../theme/index.js';
@@ -32,8 +32,14 @@ export function Sheet({
 }) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
-  const { spacing } = useTheme();
+  const { sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
+  // A shorter sheet rises with the keyboard. This one only shrinks, and iOS then leaves the
+  // focused field under the footer.
+  const scrollProps = fullHeight && {
+    component: KeyboardAwareScrollView,
+    bottomOffset: sizes.control + spacing.xl + spacing.xxxl,
+  };
 
   return (
     <BaseModal
@@ -59,7 +65,9 @@ export function Sheet({
             <IconButton icon="close" tone="secondary" label={t('close')} onPress={onClose} />
           </Row>
           {scroll ? (
-            <ScrollContainer contentStyle={!padded && styles.unpadded}>{children}</ScrollContainer>
+            <ScrollContainer contentStyle={!padded && styles.unpadded} {...scrollProps}>
+              {children}
+            </ScrollContainer>
           ) : (
             <View style={styles.fixedBody}>{children}</View>
           )}

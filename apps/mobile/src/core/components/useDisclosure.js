@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 /**
  * Holds whether a sheet is open. Pass `open` to its button and spread `sheetProps` on the sheet.
@@ -8,7 +9,12 @@ import { useMemo, useState } from 'react';
 export function useDisclosure() {
   const [visible, setVisible] = useState(false);
   return useMemo(() => {
-    const open = () => setVisible(true);
+    function open() {
+      // iOS would otherwise restore the keyboard, and scroll to its field, when the sheet closes.
+      Keyboard.dismiss();
+      setVisible(true);
+    }
+
     const close = () => setVisible(false);
     return { open, close, sheetProps: { visible, onClose: close } };
   }, [visible]);

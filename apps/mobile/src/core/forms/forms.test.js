@@ -142,6 +142,15 @@ describe('useFormDraft', () => {
     expect(await screen.findByDisplayValue('Әлия')).toBeOnTheScreen();
   });
 
+  test('restores only the fields of an outdated draft that still fit the form', async () => {
+    const draft = { name: 'Әлия', about: 5, skills: 'Шитьё', removedField: true };
+    await AsyncStorage.setItem('user:user1:formDraft/profile', JSON.stringify(draft));
+    const onSave = await renderEditor();
+    await screen.findByDisplayValue('Әлия');
+    await pressControl('button', 'Сохранить');
+    expect(onSave).toHaveBeenCalledWith({ ...VALID_VALUES, name: 'Әлия' });
+  });
+
   test('stores nothing for a form that was not edited', async () => {
     await renderEditor();
     await act(async () => fireEvent(screen.getByLabelText('Имя'), 'blur'));

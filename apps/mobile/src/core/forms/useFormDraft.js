@@ -2,6 +2,26 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useUserStorage } from '../storage/index.js';
 
+function isCompatibleValue(formValue, draftValue) {
+  if (Array.isArray(formValue) || Array.isArray(draftValue)) {
+    return Array.isArray(formValue) && Array.isArray(draftValue);
+  }
+  // A choice that has a value can be cleared to null; an empty text field cannot.
+  return (
+    typeof formValue !== 'string' ||
+    typeof draftValue === 'string' ||
+    (draftValue === null && formValue !== '')
+  );
+}
+
+/** A draft can come from an earlier version of the form, so only its compatible fields are taken. */
+function mergeDraft(formValues, draft) {
+  const draftEntries = Object.entries(draft).filter(
+    ([name, value]) => name in formValues && isCompatibleValue(formValues[name], value),
+  );
+  return { ...formValues, ...Object.fromEntries(draftEntries) };
+}
+
 /**
  * Stores the values of `form` on every edit and restores them when the form mounts again. A null
  * `key` turns this off. Values must survive JSON, and must hold no document numbers.
@@ -24,7 +44,7 @@ export function useFormDraft(key, form) {
     async function restoreDraft() {
       const draft = await storage.getItem(storageKey);
       if (draft && canRestore) {
-        reset({ ...getValues(), ...draft }, { keepDefaultValues: true });
+        reset(mergeDraft(getValues(), draft), { keepDefaultValues: true });
         setIsDraftRestored(true);
       }
     }

@@ -1,23 +1,26 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { setFirestoreConnected } from '../firebase/setFirestoreConnected.js';
 
 /** No request can be authorized until Auth has restored the session, so that counts as offline. */
-function subscribeToOnlineState({ network, auth }, setOnline) {
+function subscribeToOnlineState({ network, firebase }, setOnline) {
   let isConnected = true;
   let isAuthReady = false;
   const reportState = () => setOnline(isConnected && isAuthReady);
 
   async function awaitAuth() {
     reportState();
-    await auth.authStateReady();
+    await firebase.auth.authStateReady();
     isAuthReady = true;
     reportState();
   }
 
   awaitAuth();
   return network.subscribe((nextIsConnected) => {
+    if (nextIsConnected === isConnected) return;
     isConnected = nextIsConnected;
+    setFirestoreConnected(firebase, isConnected);
     reportState();
   });
 }
@@ -31,13 +34,13 @@ function subscribeToFocus(setFocused) {
 /**
  * Reports connectivity and returns to the foreground to react-query, which refetches on both.
  * @param {import('../adapters/types.js').NetworkAdapter} network
- * @param {import('firebase/auth').Auth} auth
+ * @param {import('../firebase/createFirebaseClient.js').FirebaseClient} firebase
  */
-export function useDeviceEvents(network, auth) {
+export function useDeviceEvents(network, firebase) {
   useEffect(() => {
     onlineManager.setEventListener((setOnline) =>
-      subscribeToOnlineState({ network, auth }, setOnline),
+      subscribeToOnlineState({ network, firebase }, setOnline),
     );
     focusManager.setEventListener(subscribeToFocus);
-  }, [network, auth]);
+  }, [network, firebase]);
 }

@@ -1,6 +1,7 @@
 import { hashKey, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { withTimeout } from '../firebase/index.js';
+import { useLatch } from '../hooks/useLatch.js';
 import { useIsOnline } from '../network/index.js';
 
 /** @typedef {(onData: (data: any) => void, onError: (error: Error) => void) => () => void} Subscribe */
@@ -23,14 +24,6 @@ async function readCurrentValue(subscribe, signal) {
   }
 }
 
-/** A listener needs the restored session to start, and then reconnects by itself. */
-function useHasBeenOnline() {
-  const isOnline = useIsOnline();
-  const [hasBeenOnline, setHasBeenOnline] = useState(isOnline);
-  if (isOnline && !hasBeenOnline) setHasBeenOnline(true);
-  return hasBeenOnline;
-}
-
 /**
  * `useQuery` whose data follows a listener while the component is mounted. The query function
  * awaits the listener's first value, which gives the usual pending, paused and error states;
@@ -49,7 +42,8 @@ export function useLiveQuery({ queryKey, subscribe, enabled = true, ...options }
       () => queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false }),
     ),
   );
-  const canListen = useHasBeenOnline() && enabled;
+  // A listener needs the restored session to start, and then reconnects by itself.
+  const canListen = useLatch(useIsOnline()) && enabled;
   useEffect(() => (canListen ? startListener() : undefined), [canListen, queryHash]);
 
   return useQuery({

@@ -7,10 +7,14 @@ import { describeUser } from './describeUser.js';
 import { refreshModeratorClaim, subscribeToUser } from './sessionService.js';
 import { SessionContext, SIGN_OUT_REASON } from './useSession.js';
 
+function isValidUser(user) {
+  return Array.isArray(user?.roles);
+}
+
 /** The live `users` document, with a stored copy that opens the app offline. */
 function useUser(userId, signOut) {
   const firebase = useFirebase();
-  const [user, setUser, isLoaded] = useStoredState('user', null);
+  const [user, setUser, isLoaded] = useStoredState('user', null, isValidUser);
   useEffect(() => {
     if (!userId) return undefined;
     return subscribeToUser(firebase, userId, (nextUser) => {

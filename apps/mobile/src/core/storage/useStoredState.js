@@ -2,6 +2,7 @@ import { useCallback, useState, useSyncExternalStore } from 'react';
 import { useUserStorage } from './useUserStorage.js';
 
 const storesByStorage = new WeakMap();
+const acceptAnyValue = () => true;
 
 /** An in-memory copy of one stored value: `undefined` until read, `null` when there is none. */
 function createStore(storage, key) {
@@ -44,10 +45,11 @@ function getStore(storage, key) {
  * @template T
  * @param {string} key
  * @param {T} initialValue Read on mount; used while nothing is stored, and after setting `null`.
+ * @param {(value: unknown) => boolean} [isValid] A value that fails it counts as missing.
  * @returns {[T, (update: T | ((value: T) => T)) => void, boolean]} The value, its setter, and
  *   whether the storage has been read.
  */
-export function useStoredState(key, initialValue) {
+export function useStoredState(key, initialValue, isValid = acceptAnyValue) {
   const store = getStore(useUserStorage(), key);
   const [defaultValue] = useState(initialValue);
   const value = useSyncExternalStore(store.subscribe, store.getValue);
@@ -58,5 +60,6 @@ export function useStoredState(key, initialValue) {
     },
     [store, defaultValue],
   );
-  return [value ?? defaultValue, setValue, value !== undefined];
+  const storedValue = value ?? defaultValue;
+  return [isValid(storedValue) ? storedValue : defaultValue, setValue, value !== undefined];
 }

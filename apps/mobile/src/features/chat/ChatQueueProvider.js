@@ -1,11 +1,11 @@
 import { useAdapters } from '@podmoga/mobile/core/adapters/index.js';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { useIsInForeground } from '@podmoga/mobile/core/hooks/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useUserStorage } from '@podmoga/mobile/core/storage/index.js';
 import { useEffect, useMemo } from 'react';
 import { ChatQueueContext } from './hooks/useChatQueue.js';
-import { useIsInForeground } from './hooks/useIsInForeground.js';
 import { createChatQueue } from './services/createChatQueue.js';
 import { sendTextMessage } from './services/messageService.js';
 

@@ -1,6 +1,6 @@
 import { ChatQueueProvider } from '@podmoga/mobile/features/chat/ChatQueueProvider.js';
 import { renderScreen } from '@podmoga/mobile/testing/index.js';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccountScreen } from './AccountScreen.js';
 
 function AccountTab(props) {
@@ -46,4 +46,25 @@ it('reports at once that a setting cannot be saved offline', async () => {
   await fireEventAsync(screen.getByLabelText('Показывать телефон'), 'valueChange', true);
 
   expect(await screen.findByText(/Нет связи с сервером/)).toBeOnTheScreen();
+});
+
+it('warns that a sign-out erases an unsent message', async () => {
+  const entry = {
+    clientId: 'message1',
+    conversationId: 'user1_worker1',
+    senderId: 'user1',
+    text: 'Добрый день!',
+    sequence: 1,
+    updatedAt: 0,
+    status: 'pending',
+  };
+  const { session } = await renderAccount({
+    isOnline: false,
+    storedValues: { 'chatQueue/message1': entry },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Выйти/ }));
+
+  expect(await screen.findByText(/^1 сообщение ещё не отправлено/)).toBeOnTheScreen();
+  expect(session.signOut).not.toHaveBeenCalled();
 });

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { createContactFormSchema, formatContact, normalizeContact } from '@podmoga/domain';
 import { Banner, Screen, Text, useToast } from '@podmoga/mobile/core/components/index.js';
 import { Form, FormTextField } from '@podmoga/mobile/core/forms/index.js';
+import { useCloseScreen } from '@podmoga/mobile/core/hooks/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -57,13 +58,14 @@ function CodeStep({ codeRequest, onLinked, ...props }) {
 
 /**
  * Adds or replaces the account's phone number or e-mail address, confirmed by a code.
- * @param {{navigation: object, route: {params: {kind: 'phone' | 'email'}}}} props
+ * @param {{route: {params: {kind: 'phone' | 'email'}}}} props
  * @returns {import('react').ReactElement}
  */
-export function LinkContactScreen({ navigation, route }) {
+export function LinkContactScreen({ route }) {
   const { kind } = route.params;
   const { t } = useTranslation('auth');
   const toast = useToast();
+  const closeScreen = useCloseScreen();
   const [codeRequest, setCodeRequest] = useState(null);
   const form = useForm({
     resolver: yupResolver(createContactFormSchema(kind)),
@@ -72,7 +74,7 @@ export function LinkContactScreen({ navigation, route }) {
 
   function finishLinking() {
     toast.show(t(`link.${kind}.linked`));
-    navigation.goBack();
+    closeScreen();
   }
 
   if (!codeRequest) return <ContactStep kind={kind} form={form} onRequested={setCodeRequest} />;

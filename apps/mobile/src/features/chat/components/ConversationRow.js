@@ -17,8 +17,8 @@ import { DELIVERY_STATUS, useQueueEntries } from '../hooks/useChatQueue.js';
 import { useParticipant } from '../hooks/useParticipant.js';
 import { ParticipantName } from './ParticipantName.js';
 
-function describeLastMessage(t, { lastMessage, userId, isDeleted }) {
-  if (isDeleted) return t('inbox.closed');
+function describeLastMessage(t, { lastMessage, userId, participant }) {
+  if (participant.isDeleted || participant.isSuspended) return t('inbox.closed');
   if (!lastMessage) return t('inbox.noMessages');
   if (lastMessage.kind === MESSAGE_KIND.INVITATION) return t('inbox.invitation');
   if (!lastMessage.text) return t('message.hidden');
@@ -54,7 +54,7 @@ export function ConversationRow({ conversation }) {
   const time = isToday(updatedAt) ? formatTime(updatedAt) : formatDayLabel(updatedAt);
   const preview = unsentEntry
     ? describeUnsentEntry(t, unsentEntry)
-    : describeLastMessage(t, { lastMessage, userId, isDeleted: participant.isDeleted });
+    : describeLastMessage(t, { lastMessage, userId, participant });
   const previewTone = unreadCount > 0 ? 'default' : 'secondary';
   const unreadLabel = unreadCount > 0 && t('inbox.unread', { count: unreadCount });
 

@@ -20,6 +20,10 @@ import { VacancyContext } from './VacancyContext.js';
 /** A new message moves the list only for a reader who is already at its end. */
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
+function hideSuspendedSender(message, { id, isSuspended }) {
+  return isSuspended && message.senderId === id ? { ...message, hidden: true } : message;
+}
+
 function ThreadStart({ thread: { items, hasOlder, olderPage }, conversation, participant }) {
   const { t } = useTranslation('chat');
   if (olderPage.error) {
@@ -72,7 +76,7 @@ export function MessageList({ ref, thread, conversation, participant, isReadOnly
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
           <MessageRow
-            message={item}
+            message={hideSuspendedSender(item, participant)}
             conversation={conversation}
             participantName={participant.name}
             isReadOnly={isReadOnly}

@@ -1,12 +1,12 @@
 import { isRetryableError } from '@podmoga/mobile/core/errors/index.js';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { useIsInForeground } from '@podmoga/mobile/core/hooks/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { markConversationRead } from '../services/conversationService.js';
-import { useIsInForeground } from './useIsInForeground.js';
 
 const MAX_RETRY_COUNT = 2;
 

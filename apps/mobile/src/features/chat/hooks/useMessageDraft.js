@@ -13,7 +13,11 @@ export function useMessageDraft(conversationId) {
   const queue = useChatQueue();
   const toast = useToast();
   const requestPushPermission = useRequestPushPermission();
-  const [text, setText] = useStoredState(`chatDraft/${conversationId}`, '');
+  const [text, setText] = useStoredState(
+    `chatDraft/${conversationId}`,
+    '',
+    (value) => typeof value === 'string',
+  );
 
   async function sendDraft() {
     setText('');

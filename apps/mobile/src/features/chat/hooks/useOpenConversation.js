@@ -27,7 +27,8 @@ export function useOpenConversation() {
     const isStored = Boolean(queryClient.getQueryData(['conversation', conversationId]));
     try {
       if (isOnline || !isStored) await mutateAsync({ workerId, vacancyId });
-      navigation.navigate('ChatThread', { conversationId }, { pop: true });
+      if (navigation.isFocused())
+        navigation.navigate('ChatThread', { conversationId }, { pop: true });
     } catch (error) {
       toast.showError(error);
     }

@@ -140,3 +140,23 @@ test('an invitation whose time has passed offers no answer', async () => {
   expect(screen.getByText('Без ответа')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Отменить встречу' })).toBeNull();
 });
+
+test('a thread opens with an empty field when its stored draft is corrupt', async () => {
+  const storedValues = { [`chatDraft/${CONVERSATION.id}`]: { text: 5 } };
+  await renderChat(ChatThreadScreen, { storedValues });
+
+  expect(await screen.findByLabelText('Сообщение')).toHaveDisplayValue('');
+});
+
+test.each([
+  ['inbox', ConversationsScreen, 'Переписка закрыта'],
+  ['thread', ChatThreadScreen, 'Сообщение скрыто модерацией'],
+])(
+  'the %s hides the text of a sender whom a moderator blocked',
+  async (_name, Component, expectedText) => {
+    await renderChat(Component, { publicUser: { ...WORKER, blocked: true } });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText(MESSAGE.text)).toBeNull();
+  },
+);

@@ -18,12 +18,11 @@ export function InterviewInvitationScreen({ route, navigation }) {
   const { workerId, vacancyId } = route.params;
   const { city } = useSession();
   const Form = vacancyId ? VacancyInvitationForm : InvitationForm;
-  return (
-    <Form
-      workerId={workerId}
-      vacancyId={vacancyId}
-      city={city}
-      onSent={(conversationId) => navigation.popTo('ChatThread', { conversationId })}
-    />
-  );
+
+  function openThread(conversationId) {
+    // Once the user has left, `popTo` would replace the screen on top, which may be the tabs.
+    if (navigation.isFocused()) navigation.popTo('ChatThread', { conversationId });
+  }
+
+  return <Form workerId={workerId} vacancyId={vacancyId} city={city} onSent={openThread} />;
 }

@@ -4,8 +4,9 @@ import {
   CRITERIA,
   LOCATED_ADAPTERS,
 } from '@podmoga/mobile/features/search/testing/searchData.js';
-import { renderScreen } from '@podmoga/mobile/testing/index.js';
+import { createTestAdapters, renderScreen } from '@podmoga/mobile/testing/index.js';
 import { screen, userEvent } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
 
 import { MapScreen } from './MapScreen.js';
 
@@ -43,4 +44,35 @@ it('leads to the list when the map crashes', async () => {
 
   expect(onNavigate).toHaveBeenCalledWith('Search', undefined);
   consoleError.mockRestore();
+});
+
+it('shows the pins once a retry has started the map', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { MapView: WorkingMapView } = createTestAdapters();
+  let isAvailable = false;
+  function MapView(props) {
+    if (!isAvailable) throw new Error('The native map is unavailable');
+    return <WorkingMapView {...props} />;
+  }
+  await renderMap([createWorkerResult('worker1')], { MapView });
+
+  isAvailable = true;
+  await userEvent.press(screen.getByRole('button', { name: 'Повторить' }));
+
+  expect(await screen.findByRole('button', { name: /^Марина, 550/ })).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+it('moves the camera back to the search area', async () => {
+  const animateToRegion = jest.fn();
+  function MapView({ ref }) {
+    useImperativeHandle(ref, () => ({ animateToRegion }));
+    return null;
+  }
+  await renderMap([createWorkerResult('worker1')], { MapView });
+  animateToRegion.mockClear();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Вернуться к месту поиска' }));
+
+  expect(animateToRegion).toHaveBeenLastCalledWith(expect.objectContaining(CRITERIA.worker.origin));
 });

@@ -1,7 +1,7 @@
 import { useConfirm, useToast } from '@podmoga/mobile/core/components/index.js';
+import { useCloseScreen } from '@podmoga/mobile/core/hooks/index.js';
 import { usePublicUser, useSession } from '@podmoga/mobile/core/session/index.js';
 import { useRequestPushPermission } from '@podmoga/mobile/features/notifications/hooks/useRequestPushPermission.js';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveProfile, useUpdateProfile } from './useWorkerProfile.js';
@@ -14,7 +14,7 @@ import { useSaveProfile, useUpdateProfile } from './useWorkerProfile.js';
  */
 export function useProfileActions(profile, { submitForm, resetForm }) {
   const { t } = useTranslation('profile');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const confirm = useConfirm();
   const toast = useToast();
   const { user } = useSession();
@@ -56,7 +56,7 @@ export function useProfileActions(profile, { submitForm, resetForm }) {
   function publish() {
     return saveForm(true, () => {
       toast.show(t('editor.published'));
-      navigation.goBack();
+      closeScreen();
       requestPushPermission();
     });
   }

@@ -1,4 +1,6 @@
 import { getCity, resolveSearchOrigin, SEARCH_ORIGIN } from '@podmoga/domain';
+import { useLatch } from '@podmoga/mobile/core/hooks/index.js';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { useDeviceLocation } from './useDeviceLocation.js';
@@ -25,7 +27,11 @@ import { useSearchSettings } from './useSearchSettings.js';
 export function useSearch() {
   const { settings, isLoaded, ...actions } = useSearchSettings();
   const { originKind } = settings;
-  const device = useDeviceLocation({ enabled: isLoaded && originKind === SEARCH_ORIGIN.DEVICE });
+  // A new worker's editor opens over the tabs, and must not start with a permission prompt.
+  const hasBeenFocused = useLatch(useIsFocused());
+  const device = useDeviceLocation({
+    enabled: hasBeenFocused && isLoaded && originKind === SEARCH_ORIGIN.DEVICE,
+  });
   const home = useHomePoint();
   const source = {
     [SEARCH_ORIGIN.DEVICE]: device,

@@ -1,7 +1,8 @@
 import { HOUR_MS } from '@podmoga/domain';
 import { renderScreen } from '@podmoga/mobile/testing/index.js';
 import { hashKey } from '@tanstack/react-query';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { parseSearchSettings } from '../searchSettings.js';
 import {
@@ -136,4 +137,33 @@ it('keeps the filter sheet open with an error for an unreadable amount', async (
 
   expect(await screen.findByText(/^Введите одну целую сумму/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Оплата от')).toHaveDisplayValue('500-700');
+});
+
+it('keeps a partial search and offers a retry when continuing it fails', async () => {
+  const progress = { isPartial: true, checkedCount: 990, searchedRadiusKm: 2.47 };
+  await renderWorkerSearch({
+    results: [createWorkerResult('worker1')],
+    ...UNFINISHED_SEARCH,
+    ...progress,
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Искать дальше' }));
+
+  expect(await screen.findByRole('button', { name: /Повторить$/ })).toBeOnTheScreen();
+  expect(screen.getByText('Марина')).toBeOnTheScreen();
+});
+
+it('reads the position again on pull to refresh, and keeps the results when the read fails', async () => {
+  const getPosition = jest.fn(LOCATED_ADAPTERS.location.getPosition);
+  await renderWorkerSearch(
+    { results: [createWorkerResult('worker1')] },
+    { adapters: { location: { getPosition } } },
+  );
+  await screen.findByText('Марина');
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByRole('button', { name: /Повторить$/ })).toBeOnTheScreen();
+  expect(screen.getByText('Марина')).toBeOnTheScreen();
+  expect(getPosition).toHaveBeenCalledTimes(2);
 });

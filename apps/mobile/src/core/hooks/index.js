@@ -1,0 +1,4 @@
+export { useCloseScreen } from './useCloseScreen.js';
+
+export { useIsInForeground } from './useIsInForeground.js';
+export { useLatch } from './useLatch.js';

@@ -1,2 +1,0 @@
-/** Stack screens by route name. */
-export const screens = {};
