@@ -17,18 +17,8 @@ async function openAccount({ openApp, t }, user) {
   return page;
 }
 
-function isOpaque(element) {
-  for (let node = element; node; node = node.parentElement) {
-    if (getComputedStyle(node).opacity !== '1') return false;
-  }
-  return true;
-}
-
 async function captureDialog(page, name) {
-  const heading = page.getByRole('dialog').last().getByRole('heading').first();
-  // A click waits until its target has stopped moving; a fade needs its own check.
-  await heading.click();
-  await expect.poll(() => heading.evaluate(isOpaque)).toBe(true);
+  await expect(page.getByRole('dialog').last()).toBeVisible();
   await captureScreen(page, name);
 }
 

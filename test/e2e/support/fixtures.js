@@ -11,6 +11,9 @@ import { storeProfilePhoto } from './profilePhoto.js';
 /** One for each Playwright worker. They share Moscow's time zone, and are hours apart. */
 const TEST_CITY_IDS = ['kazan', 'voronezh', 'krasnodar', 'yaroslavl'];
 
+/** The Firestore SDK requests this after a dropped connection; a test must stay on loopback. */
+const CONNECTIVITY_PROBE_URL = /\/images\/cleardot\.gif/;
+
 async function deleteListings(db, cityId) {
   for (const name of [COLLECTION.WORKER_PROFILES, COLLECTION.VACANCIES]) {
     const { docs } = await db.collection(name).where('cityId', '==', cityId).get();
@@ -64,6 +67,7 @@ export const test = base.extend({
       const { user, language, colorScheme, width, ...deviceState } = { ...defaults, ...options };
       const context = await browser.newContext({ colorScheme, viewport: { ...viewport, width } });
       contexts.push(context);
+      await context.route(CONNECTIVITY_PROBE_URL, (route) => route.fulfill({ status: 204 }));
       const page = await context.newPage();
       consoleErrors.watch(page);
       const position = user?.cityId ? getCityCenter(getCity(user.cityId)) : undefined;

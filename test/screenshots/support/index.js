@@ -9,7 +9,7 @@ const OUTPUT_DIRECTORY = resolve(import.meta.dirname, '../../../screenshots');
 /** Sheets and dialogs are animated from JavaScript, which Playwright cannot fast-forward. */
 async function waitUntilModalsSettle(page) {
   const readLayout = () =>
-    page.$$eval('[aria-modal] > * > *, [aria-modal] > * > * > *', (layers) =>
+    page.$$eval('[aria-modal] :is([style*=opacity], [style*=transform])', (layers) =>
       layers.map(({ style }) => style.cssText).join(),
     );
   let previousLayout;
@@ -19,7 +19,7 @@ async function waitUntilModalsSettle(page) {
     previousLayout = layout;
     return isUnchanged;
   }
-  await expect.poll(isSettled, { intervals: [120] }).toBe(true);
+  await expect.poll(isSettled, { intervals: [150] }).toBe(true);
 }
 
 /**
