@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // docs/data-model.md describes the documents. The limits equal LIMITS in @podmoga/domain.
-// Whatever no rule allows is denied: images, signInCodes and rateLimits have no rule.
+// Whatever no rule allows is denied: the server-only collections have no rule.
 service cloud.firestore {
   match /databases/{database}/documents {
 
@@ -333,6 +333,7 @@ service cloud.firestore {
         && (resource.data.employerId == request.auth.uid || isVisibleVacancy());
       // An underscore in vacancyId would make the id of a response ambiguous.
       allow create: if hasRole('employer') && vacancyId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,63}')
+        && !exists(/databases/$(database)/documents/deletedVacancies/$(vacancyId))
         && request.resource.data.diff(getInitialServerFields()).affectedKeys()
           == getVacancyKeys().toSet()
         && isValidVacancy(request.resource.data);

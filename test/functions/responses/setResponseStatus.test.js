@@ -33,6 +33,20 @@ it.each([
   expect(docs.map((snapshot) => snapshot.get('params').status)).toEqual([status]);
 });
 
+it('notifies the worker of a decision that returns to an earlier status', async () => {
+  const response = await createResponse(vacancy, users.worker);
+  const expectedStatuses = ['declined', 'shortlisted', 'declined'];
+
+  for (const status of expectedStatuses) {
+    backend.clock.advance(1000);
+    await setStatus(response, status, users.employer);
+  }
+
+  const notifications = db.collection(`users/${users.worker.id}/notifications`);
+  const { docs } = await notifications.orderBy('createdAt').get();
+  expect(docs.map((snapshot) => snapshot.get('params').status)).toEqual(expectedStatuses);
+});
+
 it('marks a response viewed without a notification', async () => {
   const response = await createResponse(vacancy, users.worker);
 

@@ -60,6 +60,19 @@ describe('copyVacancyToResponses', () => {
     });
   });
 
+  it('copies the new title of a hidden vacancy only once it is restored', async () => {
+    const responsePath = `responses/${(await createApplicant()).id}`;
+    await db.doc(vacancyPath).update({ title: 'Няня за взнос', hidden: true });
+
+    await replayVacancyTrigger('copyVacancyToResponses');
+    expect(await readDocument(responsePath)).toMatchObject({ vacancyTitle: vacancy.title });
+
+    const before = await readDocument(vacancyPath);
+    await db.doc(vacancyPath).update({ hidden: false });
+    await runTrigger('copyVacancyToResponses', vacancyPath, { before });
+    expect(await readDocument(responsePath)).toMatchObject({ vacancyTitle: 'Няня за взнос' });
+  });
+
   it('keeps the title of a deleted vacancy and clears its status', async () => {
     const response = await createApplicant();
     await db.doc(vacancyPath).delete();

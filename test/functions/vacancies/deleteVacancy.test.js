@@ -1,6 +1,9 @@
+import { vacancyDraftSchema } from '@podmoga/domain';
+import { saveVacancy } from '@podmoga/mobile/features/vacancies/services/vacancyService.js';
 import { setUpBackend } from '@podmoga/test/support/backend.js';
 
-const { callFunction, createEmployer, createVacancy, db, readDocument } = setUpBackend();
+const { callFunction, createClient, createEmployer, createVacancy, db, readDocument } =
+  setUpBackend();
 
 it('deletes the vacancy and its private address, and succeeds on a retry', async () => {
   const employer = await createEmployer();
@@ -21,4 +24,29 @@ it("refuses another employer's vacancy", async () => {
   const call = callFunction('deleteVacancy', { vacancyId: vacancy.id }, await createEmployer());
 
   await expect(call).rejects.toMatchObject({ details: { code: 'forbidden' } });
+});
+
+describe('the id of a deleted vacancy', () => {
+  async function recreateVacancy(status, getCreator) {
+    const owner = await createEmployer();
+    const { id, cityId, budgetUnit } = await createVacancy(owner, { status });
+    await callFunction('deleteVacancy', { vacancyId: id }, owner);
+    const creator = await getCreator(owner);
+    const values = { ...vacancyDraftSchema.cast({ cityId, budgetUnit }), id };
+    await saveVacancy(await createClient(creator), { userId: creator.id, values });
+    return readDocument(`vacancies/${id}`);
+  }
+
+  it.each([
+    ['its owner', (owner) => owner],
+    ['another employer', () => createEmployer()],
+  ])('is refused to %s once it was published', async (_name, getCreator) => {
+    const request = recreateVacancy('published', getCreator);
+
+    await expect(request).rejects.toMatchObject({ code: 'forbidden' });
+  });
+
+  it('stays usable for a draft that is still open in an editor', async () => {
+    expect(await recreateVacancy('draft', (owner) => owner)).toMatchObject({ status: 'draft' });
+  });
 });

@@ -5,6 +5,7 @@ export const COLLECTION = {
   CERTIFICATES: 'certificates',
   CITIES: 'cities',
   CONVERSATIONS: 'conversations',
+  DELETED_VACANCIES: 'deletedVacancies',
   DEVICE_TOKENS: 'deviceTokens',
   IMAGES: 'images',
   INTERVIEWS: 'interviews',

@@ -1,8 +1,7 @@
 import { COLLECTION } from '@podmoga/domain';
 
 /**
- * Responses outlive their vacancy, and clients choose vacancy ids, so `employerId` keeps a reused
- * id from adopting the responses to another employer's deleted vacancy.
+ * The responses to one vacancy, with the filters of the employer's own list.
  * @param {FirebaseFirestore.Firestore} db
  * @param {{vacancyId: string, employerId: string}} ids
  * @returns {FirebaseFirestore.Query}

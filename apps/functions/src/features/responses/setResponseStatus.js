@@ -39,7 +39,8 @@ export const setResponseStatus = defineCallable({
 
     const { employerId, workerId, vacancyId, vacancyTitle } = changedResponse;
     await notifyUser(context, {
-      id: `response_${status}_${responseId}`,
+      // A status can return, as when a shortlisted worker is declined for the second time.
+      id: `response_${status}_${responseId}_${clock.now()}`,
       userId: isWorkerAction ? employerId : workerId,
       kind: NOTIFICATION_KIND.RESPONSE_STATUS_CHANGED,
       actorId: user.id,

@@ -6,10 +6,17 @@ import { readOwnVacancy } from './readVacancy.js';
 export const deleteVacancy = defineCallable({
   schema: deleteVacancySchema,
   role: ROLE.EMPLOYER,
-  async handler({ db }, { input: { vacancyId }, user }) {
+  async handler({ db, clock }, { input: { vacancyId }, user }) {
     const reference = db.collection(COLLECTION.VACANCIES).doc(vacancyId);
     await db.runTransaction(async (transaction) => {
-      if (!(await readOwnVacancy(transaction, reference, user.id))) return;
+      const vacancy = await readOwnVacancy(transaction, reference, user.id);
+      if (!vacancy) return;
+      // Responses, favourites and a moderation case outlive the vacancy under its id. The rules
+      // refuse an id that has a tombstone, so that no new vacancy inherits them.
+      if (vacancy.publishedAt) {
+        const tombstoneReference = db.collection(COLLECTION.DELETED_VACANCIES).doc(vacancyId);
+        transaction.set(tombstoneReference, { deletedAt: new Date(clock.now()) });
+      }
       transaction.delete(reference);
       transaction.delete(
         db
