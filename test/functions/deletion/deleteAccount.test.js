@@ -1,6 +1,7 @@
-import { ERROR_CODE, HOUR_MS, NOTIFICATION_KIND } from '@podmoga/domain';
+import { ERROR_CODE, HOUR_MS, IMAGE_LIMITS, NOTIFICATION_KIND } from '@podmoga/domain';
 import { setUpBackend } from '@podmoga/test/support/backend.js';
 import { readAllDocuments } from '@podmoga/test/support/readAllDocuments.js';
+import { WriteBatch } from 'firebase-admin/firestore';
 import { createUserFootprint, PERSONAL_DATA, signIn } from './createUserFootprint.js';
 
 const backend = setUpBackend();
@@ -221,6 +222,38 @@ it('erases more documents than fit in one page', async () => {
   await deleteAccount(employer);
 
   expect((await db.collection('vacancies').get()).size).toBe(0);
+});
+
+it('deletes images in commits that stay under the limit of 10 MiB', async () => {
+  const worker = await createWorker();
+  const paths = Array.from({ length: 15 }, (_value, index) => `images/${index}`);
+  await Promise.all(paths.map((path) => db.doc(path).set({ ownerId: worker.id })));
+  // The emulator does not enforce the limit, so the test counts the deletions of each batch.
+  const deletions = jest.spyOn(WriteBatch.prototype, 'delete');
+
+  await deleteAccount(worker);
+
+  const { calls, contexts } = deletions.mock;
+  const batches = contexts.filter((_batch, index) => paths.includes(calls[index][0].path));
+  const batchSizes = batches.map((batch) => batches.filter((other) => other === batch).length);
+  deletions.mockRestore();
+  expect(batches).toHaveLength(paths.length);
+  expect(Math.max(...batchSizes) * IMAGE_LIMITS.STORED_MAX_BYTES).toBeLessThan(10 * 2 ** 20);
+});
+
+it('keeps the open reports of a review that outlives its author', async () => {
+  const [employer, worker] = await Promise.all([createEmployer(), createWorker()]);
+  const review = await backend.createReview(employer, worker);
+  const report = { targetType: 'review', targetId: review.id, reason: 'abuse' };
+  await callFunction('createReport', report, worker);
+
+  await deleteAccount(employer);
+  await removeTombstones();
+
+  for (const collectionName of ['moderationCases', 'reports']) {
+    const { docs } = await db.collection(collectionName).get();
+    expect(docs.map((snapshot) => snapshot.get('status'))).toEqual(['open']);
+  }
 });
 
 it('removes what a call in flight wrote after the erasure', async () => {

@@ -6,6 +6,8 @@ export const IMAGE_LIMITS = {
   MAX_MEGAPIXELS: 70,
   /** With the thumbnail, this stays under Firestore's document limit of 1 MiB. */
   STORED_MAX_BYTES: 900_000,
+  /** Firestore's limit of 10 MiB for one commit counts the documents that it deletes. */
+  DELETION_BATCH_SIZE: 10,
   THUMBNAIL_MAX_BYTES: 20_000,
   THUMBNAIL_SIDE: 240,
   UPLOAD_MAX_COUNT: 30,

@@ -1,7 +1,8 @@
-import { COLLECTION } from '@podmoga/domain';
+import { COLLECTION, IMAGE_LIMITS, REPORT_TARGET_TYPE } from '@podmoga/domain';
+import { cancelUpcomingInterviews } from '../chat/cancelUpcomingInterviews.js';
 import { deleteMatches, updateMatches } from './batchWrites.js';
 import { leaveConversations } from './leaveConversations.js';
-import { notifyAffectedUsers } from './notifyAffectedUsers.js';
+import { notifyWaitingApplicants } from './notifyWaitingApplicants.js';
 
 /**
  * The collections whose documents go with a user, and the field that holds the user's id.
@@ -13,18 +14,20 @@ const OWNER_FIELDS = [
   [COLLECTION.RESPONSES, 'employerId'],
   [COLLECTION.RESPONSES, 'workerId'],
   [COLLECTION.VACANCIES, 'employerId'],
-  [COLLECTION.IMAGES, 'ownerId'],
   [COLLECTION.CERTIFICATES, 'userId'],
   [COLLECTION.VERIFICATIONS, 'userId'],
   [COLLECTION.INTERVIEWS, 'employerId'],
   [COLLECTION.INTERVIEWS, 'workerId'],
   [COLLECTION.REVIEWS, 'workerId'],
-  [COLLECTION.MODERATION_CASES, 'targetOwnerId'],
   [COLLECTION.MODERATION_CASES, 'subjectId'],
-  [COLLECTION.REPORTS, 'targetOwnerId'],
   [COLLECTION.REPORTS, 'subjectId'],
   [COLLECTION.RATE_LIMITS, 'subjectId'],
 ];
+
+/** A review that the user wrote stays public, so its reports stay for a moderator to decide. */
+const ERASED_TARGET_TYPES = Object.values(REPORT_TARGET_TYPE).filter(
+  (targetType) => targetType !== REPORT_TARGET_TYPE.REVIEW,
+);
 
 async function deleteAuthUser(auth, userId) {
   try {
@@ -45,10 +48,17 @@ export async function eraseUserData(context, userId) {
   const { db, auth } = context;
   await deleteAuthUser(auth, userId);
   await db.collection(COLLECTION.PUBLIC_USERS).doc(userId).delete();
-  await notifyAffectedUsers(context, userId);
+  await notifyWaitingApplicants(context, userId);
+  await cancelUpcomingInterviews(context, userId);
 
   for (const [collectionName, ownerField] of OWNER_FIELDS) {
     await deleteMatches(db.collection(collectionName).where(ownerField, '==', userId));
+  }
+  const images = db.collection(COLLECTION.IMAGES).where('ownerId', '==', userId);
+  await deleteMatches(images, IMAGE_LIMITS.DELETION_BATCH_SIZE);
+  for (const collectionName of [COLLECTION.MODERATION_CASES, COLLECTION.REPORTS]) {
+    const ownTargets = db.collection(collectionName).where('targetOwnerId', '==', userId);
+    await deleteMatches(ownTargets.where('targetType', 'in', ERASED_TARGET_TYPES));
   }
   for (const collection of await db.collection(COLLECTION.USERS).doc(userId).listCollections()) {
     await deleteMatches(collection);

@@ -4,11 +4,9 @@ import { getMessageCollection } from '../chat/conversationDocuments.js';
 import { refreshConversationSummary } from '../chat/refreshConversationSummary.js';
 import { deleteMatches, updateMatches } from './batchWrites.js';
 
-const OPEN_INVITATION_STATUSES = [INVITATION_STATUS.PENDING, INVITATION_STATUS.ACCEPTED];
-
-function cancelUpcomingInvitations({ clock }, invitations) {
-  const openInvitations = invitations.where('inviteStatus', 'in', OPEN_INVITATION_STATUSES);
-  return forEachPage(openInvitations, (page) =>
+function cancelPendingInvitations({ clock }, invitations) {
+  const pendingInvitations = invitations.where('inviteStatus', '==', INVITATION_STATUS.PENDING);
+  return forEachPage(pendingInvitations, (page) =>
     Promise.all(
       page
         .filter((invitation) => invitation.get('inviteAt').toMillis() > clock.now())
@@ -30,7 +28,7 @@ async function leaveConversation(context, reference, userId) {
   }
 
   const invitations = messages.where('kind', '==', MESSAGE_KIND.INVITATION);
-  await cancelUpcomingInvitations(context, invitations);
+  await cancelPendingInvitations(context, invitations);
   if (conversation.employerId === userId) {
     // The place of an interview is often the employer's home address.
     await updateMatches(invitations, { invitePlace: '' });

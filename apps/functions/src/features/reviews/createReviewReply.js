@@ -6,7 +6,6 @@ import {
   reviewReplySchema,
   ROLE,
 } from '@podmoga/domain';
-import { isContactAllowed } from '@podmoga/functions/core/contactPermission.js';
 import { defineCallable } from '@podmoga/functions/core/definitions.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { readReceivedReview } from './readReceivedReview.js';
@@ -28,7 +27,6 @@ export const createReviewReply = defineCallable({
       return review;
     });
 
-    if (!(await isContactAllowed(context, user.id, authorId))) return;
     await notifyUser(context, {
       id: `review_replied_${reviewId}`,
       userId: authorId,
