@@ -1,6 +1,7 @@
 // Usage: node scripts/test.js <unit | rules | functions | e2e | all> [Jest or Playwright arguments]
 import { startBrowserStack } from './lib/browserStack.js';
-import { startEmulators } from './lib/emulators.js';
+import { PROJECT_ID, startEmulators } from './lib/emulators.js';
+import { assertIndexesDeclared } from './lib/indexCheck.js';
 import { startTool } from './lib/processes.js';
 import { runScript } from './lib/runScript.js';
 
@@ -17,7 +18,9 @@ async function runJestWithEmulators(project, only, args) {
 
 async function runEndToEnd(args) {
   await startBrowserStack();
-  return startTool('playwright', ['test', '--config', 'test/e2e', ...args]).exited;
+  const exitCode = await startTool('playwright', ['test', '--config', 'test/e2e', ...args]).exited;
+  await assertIndexesDeclared(PROJECT_ID);
+  return exitCode;
 }
 
 const SUITES = {

@@ -9,6 +9,9 @@ import { ScriptError } from './runScript.js';
  * @property {Array<{fieldPath: string, order?: string, arrayConfig?: string}>} fields
  */
 
+/** The fields by which the project's queries sort in ascending order: times and locations. */
+const SORT_FIELD_PATTERN = /At$|^(geohash|lat|lng)$/;
+
 const formatField = ({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`;
 
 /** Firestore appends `__name__` in the direction of the last field unless the index names it. */
@@ -27,6 +30,23 @@ function isServedByMerge(equalityFields, sortFields, candidates) {
     .filter((prefix) => prefix.every((field) => equalityFields.includes(field)))
     .flat();
   return equalityFields.every((field) => coveredFields.includes(field));
+}
+
+/**
+ * Firestore serves an equality-only query by merging single-field indexes. The report shows an
+ * equality and an ascending order alike, so the last field's name decides between them.
+ */
+function isServedBySingleFields({ collectionGroup, queryScope, fields }, { fieldOverrides = [] }) {
+  const hasOverride = ({ fieldPath }) =>
+    fieldOverrides.some(
+      (override) =>
+        override.collectionGroup === collectionGroup && override.fieldPath === fieldPath,
+    );
+  return (
+    queryScope === 'COLLECTION' &&
+    !SORT_FIELD_PATTERN.test(fields.at(-1).fieldPath) &&
+    fields.every((field) => field.order !== 'DESCENDING' && !hasOverride(field))
+  );
 }
 
 function isDeclared(index, { indexes, fieldOverrides = [] }) {
@@ -65,7 +85,9 @@ export function findMissingIndexes(reports, configuration) {
       queryScope,
       fields: omitImplicitName(fields),
     }))
-    .filter((index) => !isDeclared(index, configuration));
+    .filter(
+      (index) => !isServedBySingleFields(index, configuration) && !isDeclared(index, configuration),
+    );
 }
 
 /**

@@ -7,13 +7,16 @@ const OLDEST = { fieldPath: 'publishedAt', order: 'ASCENDING' };
 
 const buildIndex = (fields) => ({ collectionGroup: 'vacancies', queryScope: 'COLLECTION', fields });
 
-function findMissing(usedFields, declaredFieldLists) {
+function findMissing(usedFields, declaredFieldLists, fieldOverrides = []) {
   const index = {
     name: 'projects/demo/databases/(default)/collectionGroups/vacancies/indexes/_',
     queryScope: 'COLLECTION',
     fields: [...usedFields, { fieldPath: '__name__', order: usedFields.at(-1).order }],
   };
-  return findMissingIndexes([{ index }], { indexes: declaredFieldLists.map(buildIndex) });
+  return findMissingIndexes([{ index }], {
+    indexes: declaredFieldLists.map(buildIndex),
+    fieldOverrides,
+  });
 }
 
 describe('findMissingIndexes', () => {
@@ -31,6 +34,19 @@ describe('findMissingIndexes', () => {
       [STATUS, NEWEST],
     ];
     expect(findMissing([CITY, STATUS, NEWEST], declared)).toEqual([]);
+  });
+
+  it('needs no index for a query with equality fields only', () => {
+    expect(findMissing([CITY, STATUS], [])).toEqual([]);
+  });
+
+  it('needs an index for an equality on a field that is exempt from indexing', () => {
+    const exemption = { collectionGroup: 'vacancies', fieldPath: 'status', indexes: [] };
+    expect(findMissing([CITY, STATUS], [], [exemption])).toHaveLength(1);
+  });
+
+  it('needs an index for an ascending order by time', () => {
+    expect(findMissing([CITY, OLDEST], [])).toHaveLength(1);
   });
 
   it('rejects an index with the opposite sort direction', () => {
