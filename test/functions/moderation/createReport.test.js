@@ -159,6 +159,22 @@ describe('auto-hide', () => {
     expect(await readVisibility(`vacancies/${vacancy.id}`)).toEqual(buildHidden('reports'));
   });
 
+  it.each([{ deleting: true }, { blocked: true }, null])(
+    'does not count a reporter whose account has become %j',
+    async (fields) => {
+      const vacancy = await createVacancy(employer);
+      const [first, second, third] = await createWorkers(3);
+      await reportVacancy(vacancy, [first]);
+      const reference = backend.db.doc(`users/${first.id}`);
+      await (fields ? reference.update(fields) : reference.delete());
+
+      await reportVacancy(vacancy, [second, third]);
+      expect(await readVisibility(`vacancies/${vacancy.id}`)).toEqual(VISIBLE);
+      await reportVacancy(vacancy, [worker]);
+      expect(await readVisibility(`vacancies/${vacancy.id}`)).toEqual(buildHidden('reports'));
+    },
+  );
+
   it('hides and notifies once when three reports arrive together', async () => {
     const vacancy = await createVacancy(employer);
     const reporters = await createWorkers(3);

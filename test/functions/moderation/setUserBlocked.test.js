@@ -1,3 +1,4 @@
+import { DAY_MS, getCity, getCityDate } from '@podmoga/domain';
 import { setUpBackend } from '@podmoga/test/support/backend.js';
 import { buildHidden, createModerationSteps, VISIBLE } from './support.js';
 
@@ -25,6 +26,26 @@ it('hides the profile, vacancies and reviews of a blocked user', async () => {
   await setBlocked(true);
 
   expect(await readContentVisibility()).toEqual(contentPaths.map(() => buildHidden('blocked')));
+});
+
+it('cancels an upcoming interview and tells the other party once', async () => {
+  const worker = await createWorker();
+  const date = getCityDate(getCity('moscow'), backend.clock.now() + 3 * DAY_MS);
+  const invitation = { clientId: 'first', cityId: 'moscow', date, time: '12:00', place: 'Дом' };
+  const input = { ...invitation, workerId: worker.id };
+  const { conversationId } = await callFunction('sendInvitation', input, user);
+  const answer = { conversationId, messageId: 'first', status: 'accepted' };
+  await callFunction('setInvitationStatus', answer, worker);
+
+  await setBlocked(true);
+  await setBlocked(true);
+
+  expect(await readCollection('interviews')).toEqual([]);
+  expect(await readCollection(`conversations/${conversationId}/messages`)).toMatchObject([
+    { inviteStatus: 'cancelled' },
+  ]);
+  const notifications = await readCollection(`users/${worker.id}/notifications`);
+  expect(notifications.filter(({ params }) => params.status === 'cancelled')).toHaveLength(1);
 });
 
 it('disables the Auth user until unblocked', async () => {

@@ -1,5 +1,6 @@
 import { buildHiddenFields, COLLECTION, HIDDEN_REASON } from '@podmoga/domain';
 import { forEachPage, readDocument } from '@podmoga/functions/core/documents.js';
+import { cancelUpcomingInterviews } from '../chat/cancelUpcomingInterviews.js';
 
 const OWNER_FIELD_BY_COLLECTION = {
   [COLLECTION.WORKER_PROFILES]: 'userId',
@@ -38,17 +39,19 @@ function updateContentPage(db, userReference, page) {
 }
 
 /**
- * Brings a user's Auth record, profile, vacancies and reviews in line with `users.blocked`. It
- * writes only what differs, so another call finishes an interrupted one.
+ * Brings a user's Auth record, profile, vacancies and reviews in line with `users.blocked`, and
+ * cancels a blocked user's interviews. Another call finishes an interrupted one.
  * @param {import('@podmoga/functions/createFunctions.js').Context} context
  * @param {string} userId
  * @returns {Promise<void>}
  */
-export async function applyUserBlock({ db, auth }, userId) {
+export async function applyUserBlock(context, userId) {
+  const { db, auth } = context;
   const userReference = db.collection(COLLECTION.USERS).doc(userId);
   await updateAuthUser(auth, userReference);
   for (const [collectionName, ownerField] of Object.entries(OWNER_FIELD_BY_COLLECTION)) {
     const query = db.collection(collectionName).where(ownerField, '==', userId).select();
     await forEachPage(query, (page) => updateContentPage(db, userReference, page));
   }
+  if ((await readDocument(userReference))?.blocked) await cancelUpcomingInterviews(context, userId);
 }

@@ -9,6 +9,7 @@ import {
   REPORT_STATUS,
   shouldAutoHide,
 } from '@podmoga/domain';
+import { isAccountActive } from '@podmoga/functions/core/contactPermission.js';
 import { checkRateLimit } from '@podmoga/functions/core/rateLimits.js';
 import { readReportedContent } from './readReportedContent.js';
 import { calculateHash, getCaseId, getTargetPath } from './reportTargets.js';
@@ -53,6 +54,16 @@ function addReportToCase(storedCase, report, { conversationId = null, canHide })
     dismissedReporterIds: isContentUnchanged ? storedCase.dismissedReporterIds : [],
     reasons: [...new Set([...openCase.reasons, report.reason])],
   };
+}
+
+/** Counts only active accounts: one person could otherwise report, delete and register again. */
+async function hasEnoughReporters(db, transaction, openCase) {
+  if (!shouldAutoHide(openCase)) return false;
+  const reporters = await transaction.getAll(
+    ...openCase.reporterIds.map((userId) => db.collection(COLLECTION.USERS).doc(userId)),
+  );
+  const reporterIds = reporters.filter(isAccountActive).map(({ id }) => id);
+  return shouldAutoHide({ ...openCase, reporterIds });
 }
 
 function autoHideContent(context, transaction, moderationCase, { hiddenReasons }) {
@@ -102,7 +113,7 @@ async function writeReport(context, transaction, { reason, comment, ...target },
     createdAt: new Date(clock.now()),
   };
   const openCase = addReportToCase(storedCase, report, { ...target, canHide: content !== null });
-  const shouldHide = shouldAutoHide(openCase);
+  const shouldHide = await hasEnoughReporters(db, transaction, openCase);
 
   recordUse();
   transaction.create(db.collection(COLLECTION.REPORTS).doc(), report);
