@@ -8,7 +8,6 @@ import * as images from './features/images/index.js';
 import * as moderation from './features/moderation/index.js';
 import * as notifications from './features/notifications/index.js';
 import * as payGuides from './features/payGuides/index.js';
-import * as profile from './features/profile/index.js';
 import * as responses from './features/responses/index.js';
 import * as reviews from './features/reviews/index.js';
 import * as savedSearches from './features/savedSearches/index.js';
@@ -24,7 +23,6 @@ const DEFINITIONS = {
   ...moderation,
   ...notifications,
   ...payGuides,
-  ...profile,
   ...responses,
   ...reviews,
   ...savedSearches,

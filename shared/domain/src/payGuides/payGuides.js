@@ -11,7 +11,7 @@
  */
 
 /** Fewer listings than this give no guide. */
-export const PAY_GUIDE_MIN_LISTING_COUNT = 10;
+const PAY_GUIDE_MIN_LISTING_COUNT = 10;
 
 const SIGNIFICANT_DIGIT_COUNT = 3;
 

@@ -1,4 +1,5 @@
 import { COLLECTION, createIdSchema, IMAGE_KIND } from '@podmoga/domain';
+import { isAccountActive } from '@podmoga/functions/core/contactPermission.js';
 import { defineEndpoint } from '@podmoga/functions/core/definitions.js';
 
 const PUBLIC_KINDS = [IMAGE_KIND.PROFILE_PHOTO, IMAGE_KIND.CERTIFICATE];
@@ -12,7 +13,7 @@ async function isOwnerVisible(db, ownerId) {
     db.collection(COLLECTION.WORKER_PROFILES).doc(ownerId),
     { fieldMask: ['blocked', 'deleting', 'hidden'] },
   );
-  return user.exists && !user.get('blocked') && !user.get('deleting') && !profile.get('hidden');
+  return isAccountActive(user) && !profile.get('hidden');
 }
 
 async function readPublicBytes(db, imageId, fieldName) {
@@ -27,6 +28,8 @@ async function readPublicBytes(db, imageId, fieldName) {
 
 /** Serves `/{imageId}` and `/{imageId}?size=thumbnail`. Every refusal is the same 404. */
 export const getPublicImage = defineEndpoint({
+  // An instance serves 80 requests at once, each holding an image of up to 900 kB.
+  options: { memory: '512MiB' },
   async handler({ db }, request, response) {
     const imageId = request.path.split('/').at(-1);
     const fieldName = request.query.size === 'thumbnail' ? 'thumbnail' : 'image';

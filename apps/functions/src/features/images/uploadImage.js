@@ -1,13 +1,12 @@
 import { createHash } from 'node:crypto';
 import {
   assertImageSize,
-  DomainError,
-  ERROR_CODE,
   IMAGE_KIND,
   IMAGE_LIMITS,
   ROLE,
   uploadImageSchema,
 } from '@podmoga/domain';
+import { assertRole } from '@podmoga/functions/core/authorizeCaller.js';
 import { defineCallable } from '@podmoga/functions/core/definitions.js';
 import { checkRateLimit } from '@podmoga/functions/core/rateLimits.js';
 import { encodeImage } from './encodeImage.js';
@@ -39,15 +38,13 @@ export const uploadImage = defineCallable({
   maxPayloadLength: MAX_PAYLOAD_LENGTH,
   options: { memory: '1GiB', concurrency: 2 },
   async handler(context, { input: { kind, uploadId, base64, title }, user }) {
-    if (kind !== IMAGE_KIND.IDENTITY_DOCUMENT && !user.roles.includes(ROLE.WORKER)) {
-      throw new DomainError(ERROR_CODE.ROLE_REQUIRED, { role: ROLE.WORKER });
-    }
+    if (kind !== IMAGE_KIND.IDENTITY_DOCUMENT) assertRole(user, ROLE.WORKER);
     assertImageSize({ byteCount: Buffer.byteLength(base64, 'base64') });
 
     const imageId = deriveImageId(user.id, uploadId);
     if (await isImageStored(context.db, imageId)) return { imageId };
 
-    // Counted before decoding, so that refused files cannot use the processor without limit.
+    // Counted before decoding, so that refused files cannot use CPU time without limit.
     await recordUpload(context, user.id);
     const encodedImage = await encodeImage(Buffer.from(base64, 'base64'), kind);
     await storeImage(context, { imageId, ownerId: user.id, kind, title, encodedImage });

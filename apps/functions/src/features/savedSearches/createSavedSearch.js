@@ -10,6 +10,7 @@ import {
   SAVED_SEARCH_MAX_COUNT,
   SEARCHER_ROLE,
 } from '@podmoga/domain';
+import { assertRole } from '@podmoga/functions/core/authorizeCaller.js';
 import { defineCallable } from '@podmoga/functions/core/definitions.js';
 
 /** The id derives from the criteria, so a retry or a second tap finds the same document. */
@@ -25,9 +26,7 @@ export const createSavedSearch = defineCallable({
   schema: createSavedSearchSchema,
   async handler({ db, clock }, { input, user }) {
     const criteria = buildSearchCriteria(input.criteria);
-    if (!user.roles.includes(SEARCHER_ROLE[criteria.listingType])) {
-      throw new DomainError(ERROR_CODE.ROLE_REQUIRED);
-    }
+    assertRole(user, SEARCHER_ROLE[criteria.listingType]);
     const savedSearchId = getSavedSearchId(criteria);
     const collection = db
       .collection(COLLECTION.USERS)

@@ -9,7 +9,6 @@ import {
   NOTIFICATION_KIND,
   SEARCHER_ROLE,
 } from '@podmoga/domain';
-import { isContactAllowed } from '@podmoga/functions/core/contactPermission.js';
 import { defineTrigger } from '@podmoga/functions/core/definitions.js';
 import { forEachPage, readDocument } from '@podmoga/functions/core/documents.js';
 import { notifyUser } from '@podmoga/functions/features/notifications/notifyUser.js';
@@ -25,7 +24,6 @@ function toNewListing(listingType, document, nowMs) {
 
 async function notifyMatch(context, { listingType, listing }, { userId, criteria }) {
   const ownerId = getListingOwnerId(listingType, listing);
-  if (!(await isContactAllowed(context, userId, ownerId))) return;
   const detailRoute =
     listingType === LISTING_TYPE.WORKER
       ? { screen: 'WorkerProfile', params: { workerId: listing.id } }
@@ -53,7 +51,7 @@ function notifyMatches(context, { listingType, listing }) {
     .select('userId', 'criteria');
 
   async function handleSavedSearch({ userId, criteria }) {
-    // Block lists are read only for a match, by isContactAllowed, and in both directions.
+    // Block lists are read only for a match, by notifyUser, and in both directions.
     const viewer = { userId, blockedUserIds: [], nowMs };
     if (handledUserIds.has(userId) || !matchesSearchCriteria(listing, criteria, viewer)) return;
     handledUserIds.add(userId);

@@ -1,11 +1,8 @@
-import { COLLECTION } from '@podmoga/domain';
+import { COLLECTION, IMAGE_LIMITS } from '@podmoga/domain';
 import { defineJob } from '@podmoga/functions/core/definitions.js';
 import { forEachPage } from '@podmoga/functions/core/documents.js';
 import { FieldValue } from 'firebase-admin/firestore';
 import { isImageExpired, readImageMetadata } from './documentImages.js';
-
-// A transaction's size counts the documents that it deletes: 10 MiB, at up to 900 kB an image.
-const PAGE_SIZE = 10;
 
 async function readVerifications(db, transaction, images) {
   const verificationIds = new Set(images.map((image) => image.get('verificationId')));
@@ -47,6 +44,6 @@ export const deleteExpiredDocumentImages = defineJob({
         page.map(({ id }) => id),
         nowMs,
       );
-    await forEachPage(query, deletePage, PAGE_SIZE);
+    await forEachPage(query, deletePage, IMAGE_LIMITS.DELETION_BATCH_SIZE);
   },
 });

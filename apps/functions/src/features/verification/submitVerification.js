@@ -12,6 +12,7 @@ import {
   VERIFICATION_STATE,
   VERIFICATION_STATUS,
 } from '@podmoga/domain';
+import { assertRole } from '@podmoga/functions/core/authorizeCaller.js';
 import { defineCallable } from '@podmoga/functions/core/definitions.js';
 import { readDocument } from '@podmoga/functions/core/documents.js';
 import { checkRateLimit } from '@podmoga/functions/core/rateLimits.js';
@@ -47,8 +48,7 @@ export const submitVerification = defineCallable({
   async handler(context, { input, user }) {
     const { db, clock } = context;
     const { kind, imageIds, passportMasked = null, displayName = user.displayName } = input;
-    const role = VERIFICATION_ROLE[kind];
-    if (!user.roles.includes(role)) throw new DomainError(ERROR_CODE.ROLE_REQUIRED, { role });
+    assertRole(user, VERIFICATION_ROLE[kind]);
 
     const userId = user.id;
     const verificationId = getVerificationId({ userId, kind });
