@@ -16,6 +16,7 @@ import { createUserStorage, UserStorageContext } from '../core/storage/index.js'
 import { TRANSLATIONS } from '../translations/index.js';
 import { createTestAdapters } from './createTestAdapters.js';
 import { createTestFirebase } from './createTestFirebase.js';
+import './quietLibraries.js';
 
 const Stack = createNativeStackNavigator();
 

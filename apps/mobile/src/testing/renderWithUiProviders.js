@@ -8,6 +8,7 @@ import { ru as errors } from '../core/errors/locales/ru.js';
 import { createI18n } from '../core/i18n/index.js';
 import { createUserStorage, UserStorageContext } from '../core/storage/index.js';
 import { ThemeProvider } from '../core/theme/index.js';
+import './quietLibraries.js';
 
 const i18n = createI18n({ resources: { ru: { ui, errors } }, language: 'ru' });
 const storage = createUserStorage('user1');

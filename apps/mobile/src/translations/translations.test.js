@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { DomainError, ERROR_CODE, MINUTE_MS, VALIDATION_CODE } from '@podmoga/domain';
 import { getErrorMessage, getValidationMessage } from '../core/errors/index.js';
 import { createI18n } from '../core/i18n/index.js';
@@ -16,6 +18,29 @@ function listBaseKeys(language) {
   const keys = listKeys(TRANSLATIONS[language]);
   return [...new Set(keys.map((key) => key.replace(PLURAL_SUFFIX, '')))];
 }
+
+function readSourceCode() {
+  const sourceDirectory = join(expect.getState().testPath, '../..');
+  return readdirSync(sourceDirectory, { recursive: true })
+    .filter((path) => path.endsWith('.js') && !/locales|\.test\.js$/.test(path))
+    .map((path) => readFileSync(join(sourceDirectory, path), 'utf8'))
+    .join('\n');
+}
+
+/** One pattern for each string literal that could be a key. An interpolation matches one segment. */
+function listKeyPatterns(sourceCode) {
+  const literals = sourceCode.replace(/\$\{[^}]*\}/g, '*').match(/(?<=['"`])[\w.:*]+(?=['"`])/g);
+  return [...new Set(literals)]
+    .filter((literal) => /\w/.test(literal.replace(/^\w+:/, '')))
+    .map((literal) => literal.replace(':', '.').replaceAll('.', '\\.').replaceAll('*', '\\w+'));
+}
+
+it('has no key that the code does not name', () => {
+  const patterns = listKeyPatterns(readSourceCode()).join('|');
+  const usedKeyPattern = new RegExp(`^(\\w+\\.)?(${patterns})$`);
+
+  expect(listBaseKeys('ru').filter((key) => !usedKeyPattern.test(key))).toEqual([]);
+});
 
 it('has the same keys in Russian and English', () => {
   expect(listBaseKeys('en').sort()).toEqual(listBaseKeys('ru').sort());

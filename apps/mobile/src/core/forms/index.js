@@ -14,5 +14,6 @@ export {
 export { SelectField } from './SelectField.js';
 export { TagInput } from './TagInput.js';
 export { Input, SearchField, TextField } from './TextField.js';
+export { useEnumOptions } from './useEnumOptions.js';
 export { useFormDraft } from './useFormDraft.js';
 export { useFormField } from './useFormField.js';

@@ -1,4 +1,4 @@
 export { useCloseScreen } from './useCloseScreen.js';
-
+export { useCurrentTime } from './useCurrentTime.js';
 export { useIsInForeground } from './useIsInForeground.js';
 export { useLatch } from './useLatch.js';

@@ -10,6 +10,7 @@ import {
 import { useImageUrl } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useFormat } from '@podmoga/mobile/core/format/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
+import { useMyProfile } from '@podmoga/mobile/features/profile/hooks/useWorkerProfile.js';
 import { useTranslation } from 'react-i18next';
 import { useOwnPublicUser } from '../hooks/useOwnPublicUser.js';
 import { NameSheet } from './NameSheet.js';
@@ -26,7 +27,8 @@ export function AccountHeader() {
   const publicUser = useOwnPublicUser();
   const { open, sheetProps } = useDisclosure();
   const isVerified = Boolean(publicUser?.verified);
-  const photoUri = getImageUrl(publicUser?.photoUrl, { thumbnail: true });
+  // `publicUser` has no photo until the profile is first published.
+  const photoUri = getImageUrl(useMyProfile().data?.photoUrl, { thumbnail: true });
 
   return (
     <>

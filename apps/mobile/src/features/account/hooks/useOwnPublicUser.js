@@ -4,7 +4,7 @@ import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { subscribeToPublicUser } from '../services/accountService.js';
 
 /**
- * Follows the user's own photo and badge, which a trigger derives shortly after each change.
+ * Follows the user's own badge, which a trigger derives shortly after each change.
  * @returns {import('@podmoga/mobile/core/session/usePublicUsers.js').PublicUser | null | undefined}
  */
 export function useOwnPublicUser() {

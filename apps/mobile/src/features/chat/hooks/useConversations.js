@@ -1,6 +1,6 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { useLiveList } from '@podmoga/mobile/core/query/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
-import { useLiveList } from '@podmoga/mobile/features/responses/hooks/useLiveList.js';
 import { subscribeToConversations } from '../services/conversationService.js';
 
 /**

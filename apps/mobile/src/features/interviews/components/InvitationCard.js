@@ -1,11 +1,11 @@
 import { INVITATION_STATUS, getParticipantRole } from '@podmoga/domain';
 import { Card, Row, Tag } from '@podmoga/mobile/core/components/index.js';
+import { useCurrentTime } from '@podmoga/mobile/core/hooks/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { MeetingChecklist } from '@podmoga/mobile/features/safety/components/MeetingChecklist.js';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { useCurrentTime } from '../hooks/useCurrentTime.js';
 import { AddToCalendarButton } from './AddToCalendarButton.js';
 import { InterviewDetails } from './InterviewDetails.js';
 import { InvitationActions } from './InvitationActions.js';

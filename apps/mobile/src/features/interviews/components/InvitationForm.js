@@ -24,13 +24,13 @@ import {
   FormTextField,
   useFormDraft,
 } from '@podmoga/mobile/core/forms/index.js';
+import { useCurrentTime } from '@podmoga/mobile/core/hooks/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { ParticipantName } from '@podmoga/mobile/features/chat/components/ParticipantName.js';
 import { useParticipant } from '@podmoga/mobile/features/chat/hooks/useParticipant.js';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCurrentTime } from '../hooks/useCurrentTime.js';
 import { useSendInvitation } from '../hooks/useSendInvitation.js';
 
 /**

@@ -1,10 +1,10 @@
 import { INTERVIEW_DURATION_MS } from '@podmoga/domain';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { useCurrentTime } from '@podmoga/mobile/core/hooks/index.js';
+import { useLiveList } from '@podmoga/mobile/core/query/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
-import { useLiveList } from '@podmoga/mobile/features/responses/hooks/useLiveList.js';
 import { useState } from 'react';
 import { subscribeToInterviews } from '../services/interviewService.js';
-import { useCurrentTime } from './useCurrentTime.js';
 
 /**
  * The accepted interviews that have not ended, soonest first. The first page is stored, so that

@@ -5,6 +5,7 @@ export const en = {
   movePin: 'Change location',
   removePin: 'Remove the pin',
   privacy: 'Others see only the distance and an approximate spot, to within 100 m.',
+  currencyChanged: 'This city uses another currency. Enter the pay again.',
   farFromCity: 'The pin is {{distance}} from the centre of {{city}}. Check the pin and the city.',
   mapFailed: 'The map did not load',
   address: {

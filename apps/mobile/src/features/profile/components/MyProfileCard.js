@@ -16,12 +16,11 @@ import {
   VerifiedBadge,
 } from '@podmoga/mobile/core/components/index.js';
 import { useImageUrl } from '@podmoga/mobile/core/firebase/hooks.js';
-import { SelectField } from '@podmoga/mobile/core/forms/index.js';
+import { SelectField, useEnumOptions } from '@podmoga/mobile/core/forms/index.js';
 import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useEnumOptions } from '../hooks/useEnumOptions.js';
 import { useWorkerLabels } from '../hooks/useWorkerLabels.js';
 import { useMyProfile, useUpdateProfile } from '../hooks/useWorkerProfile.js';
 import { CompletenessMeter } from './CompletenessMeter.js';

@@ -117,7 +117,6 @@ export const en = {
     discardTitle: 'Discard the changes?',
     discardMessage: 'Everything that you have not saved will be lost.',
     keepDraft: 'Keep',
-    currencyChanged: 'This city uses another currency. Enter your rate again.',
     saved: 'Profile saved',
     published: 'Profile published',
     unpublish: 'Unpublish',

@@ -123,7 +123,6 @@ export const ru = {
     discardTitle: 'Отменить изменения?',
     discardMessage: 'Всё, что вы не сохранили, пропадёт.',
     keepDraft: 'Оставить',
-    currencyChanged: 'В этом городе другая валюта. Укажите ставку заново.',
     saved: 'Анкета сохранена',
     published: 'Анкета опубликована',
     unpublish: 'Убрать из поиска',

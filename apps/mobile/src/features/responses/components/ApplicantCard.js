@@ -41,7 +41,8 @@ export function ApplicantCard({ response, vacancy, profile }) {
   const { t } = useTranslation('responses');
   const navigation = useNavigation();
   const { formatDistance, formatRelativeTime } = useFormat();
-  const workerName = getPublicUserName(t, usePublicUser(response.workerId));
+  const worker = usePublicUser(response.workerId);
+  const workerName = getPublicUserName(t, worker);
   const { setStatus } = useSetResponseStatus(response.id, { isSilent: true });
   const distanceKm = getCommuteDistanceKm(vacancy, profile);
 
@@ -52,6 +53,14 @@ export function ApplicantCard({ response, vacancy, profile }) {
   function openProfile() {
     markViewed();
     navigation.navigate('WorkerProfile', { workerId: response.workerId, vacancyId: vacancy.id });
+  }
+
+  if (worker?.blocked) {
+    return (
+      <Card>
+        <NameOnlySummary name={workerName} isProfileUnavailable />
+      </Card>
+    );
   }
 
   return (

@@ -23,7 +23,7 @@ export function AvailabilityPrompt({ responses }) {
       message={t('mine.availabilityMessage')}
       action={{
         label: t('mine.updateAvailability'),
-        onPress: () => navigation.navigate('ProfileEditor'),
+        onPress: () => navigation.navigate('ProfileEditor', { focusField: 'availability' }),
       }}
     />
   );

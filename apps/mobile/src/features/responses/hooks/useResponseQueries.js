@@ -1,5 +1,5 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
-import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
+import { useLiveList, useLiveQuery } from '@podmoga/mobile/core/query/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import {
   readApplicantProfiles,
@@ -8,7 +8,6 @@ import {
   subscribeToVacancyResponses,
 } from '../services/responseService.js';
 import { useBatchedQueries } from './useBatchedQueries.js';
-import { useLiveList } from './useLiveList.js';
 
 /**
  * @param {string} vacancyId

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useToast } from '@podmoga/mobile/core/components/index.js';
 import { useFormDraft } from '@podmoga/mobile/core/forms/index.js';
-import { useNavigation } from '@react-navigation/native';
+import { useCloseScreen } from '@podmoga/mobile/core/hooks/index.js';
 import { useForm } from 'react-hook-form';
 
 /**
@@ -15,7 +15,7 @@ import { useForm } from 'react-hook-form';
  * @returns {{form: import('react-hook-form').UseFormReturn, submit: () => Promise<void>}}
  */
 export function useDraftForm({ draftKey, schema, defaultValues, save, successMessage }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const toast = useToast();
   const form = useForm({ resolver: yupResolver(schema), defaultValues });
   const { clearDraft } = useFormDraft(draftKey, form);
@@ -29,7 +29,7 @@ export function useDraftForm({ draftKey, schema, defaultValues, save, successMes
     }
     await clearDraft();
     toast.show(successMessage);
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return { form, submit: form.handleSubmit(saveValues) };

@@ -1,6 +1,6 @@
 import { Screen } from '@podmoga/mobile/core/components/index.js';
+import { useCloseScreen } from '@podmoga/mobile/core/hooks/index.js';
 import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useVacancyActions } from '../hooks/useVacancyActions.js';
 import { VacancyDetails } from './VacancyDetails.js';
@@ -15,9 +15,9 @@ import { VacancyStatusTags } from './VacancyStatusTags.js';
  */
 export function OwnerVacancyView({ vacancy }) {
   const { t } = useTranslation('vacancies');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { primaryAction, menuActions, isPending } = useVacancyActions(vacancy, {
-    onDeleted: () => navigation.isFocused() && navigation.goBack(),
+    onDeleted: closeScreen,
   });
   return (
     <Screen

@@ -1,9 +1,9 @@
 import { isVacancyOpen, LISTING_TYPE, REPORT_TARGET_TYPE, ROLE } from '@podmoga/domain';
 import { Banner, Button, Screen } from '@podmoga/mobile/core/components/index.js';
+import { useCurrentTime } from '@podmoga/mobile/core/hooks/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useBlockedUsers } from '@podmoga/mobile/features/blocking/hooks/useBlockedUsers.js';
 import { FavoriteButton } from '@podmoga/mobile/features/favorites/components/FavoriteButton.js';
-import { useCurrentTime } from '@podmoga/mobile/features/interviews/hooks/useCurrentTime.js';
 import { MyResponseSummary } from '@podmoga/mobile/features/responses/components/MyResponseSummary.js';
 import { useMyResponse } from '@podmoga/mobile/features/responses/hooks/useResponseQueries.js';
 import { useListingDistance } from '@podmoga/mobile/features/search/hooks/useListingDistance.js';

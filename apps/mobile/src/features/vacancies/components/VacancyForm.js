@@ -9,15 +9,15 @@ import {
   useToast,
 } from '@podmoga/mobile/core/components/index.js';
 import { Form } from '@podmoga/mobile/core/forms/index.js';
+import { useCloseScreen } from '@podmoga/mobile/core/hooks/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
+import { LocationCard } from '@podmoga/mobile/features/location/components/LocationCard.js';
 import { useRequestPushPermission } from '@podmoga/mobile/features/notifications/hooks/useRequestPushPermission.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useVacancyForm } from '../hooks/useVacancyForm.js';
 import { VacancyCategoryFields } from './VacancyCategoryFields.js';
-import { VacancyLocationFields } from './VacancyLocationFields.js';
 import { VacancyPreviewSheet } from './VacancyPreviewSheet.js';
 import { VacancyTermsFields } from './VacancyTermsFields.js';
 import { VacancyTextFields } from './VacancyTextFields.js';
@@ -49,6 +49,7 @@ function RestoredDraftBanner({ onDiscard }) {
 export function VacancyForm({ vacancy }) {
   const { t } = useTranslation('vacancies');
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const toast = useToast();
   const isOnline = useIsOnline();
   const requestPushPermission = useRequestPushPermission();
@@ -56,11 +57,12 @@ export function VacancyForm({ vacancy }) {
   const preview = useDisclosure();
   const [previewValues, setPreviewValues] = useState(null);
   const [isPublished, setIsPublished] = useState(false);
+  const [isPreviewHidden, setIsPreviewHidden] = useState(true);
   const isDraft = vacancy === null || vacancy.status === VACANCY_STATUS.DRAFT;
 
   function openPreview(values) {
-    Keyboard.dismiss();
     setPreviewValues(values);
+    setIsPreviewHidden(false);
     preview.open();
   }
 
@@ -68,16 +70,21 @@ export function VacancyForm({ vacancy }) {
     try {
       await editor.saveVacancy(values);
       toast.show(isDraft ? t('done.saveDraft') : t('done.save'));
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     } catch (error) {
       toast.showError(error);
     }
   }
 
-  function showMatchingWorkers() {
+  const showMatchingWorkers = useEffectEvent(() => {
     requestPushPermission();
     navigation.replace('MatchingWorkers', { vacancyId: previewValues.id, isNewlyPublished: true });
-  }
+  });
+
+  // The user can close the preview during the request, so the two events come in either order.
+  useEffect(() => {
+    if (isPublished && isPreviewHidden) showMatchingWorkers();
+  }, [isPublished, isPreviewHidden]);
 
   async function publishVacancy() {
     await editor.publishVacancy(previewValues);
@@ -115,12 +122,12 @@ export function VacancyForm({ vacancy }) {
         <VacancyCategoryFields hasTemplates={isDraft} />
         <VacancyTextFields />
         <VacancyTermsFields />
-        <VacancyLocationFields />
+        <LocationCard title={t('editor.location')} amountName="budget" />
       </Screen>
       <VacancyPreviewSheet
         values={previewValues}
         onPublish={isDraft ? publishVacancy : undefined}
-        onHidden={() => isPublished && showMatchingWorkers()}
+        onHidden={() => setIsPreviewHidden(true)}
         {...preview.sheetProps}
       />
     </Form>

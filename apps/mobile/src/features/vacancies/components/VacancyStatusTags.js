@@ -7,7 +7,7 @@ import {
   VACANCY_STATUS,
 } from '@podmoga/domain';
 import { Tag, TagRow } from '@podmoga/mobile/core/components/index.js';
-import { useCurrentTime } from '@podmoga/mobile/features/interviews/hooks/useCurrentTime.js';
+import { useCurrentTime } from '@podmoga/mobile/core/hooks/index.js';
 import { useTranslation } from 'react-i18next';
 
 const TAG_PROPS_BY_STATE = {

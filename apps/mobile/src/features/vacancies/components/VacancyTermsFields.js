@@ -13,10 +13,10 @@ import {
   FormDateField,
   FormSwitch,
   FormTextField,
+  useEnumOptions,
 } from '@podmoga/mobile/core/forms/index.js';
-import { useCurrentTime } from '@podmoga/mobile/features/interviews/hooks/useCurrentTime.js';
+import { useCurrentTime } from '@podmoga/mobile/core/hooks/index.js';
 import { PayGuideHint } from '@podmoga/mobile/features/payGuides/components/PayGuideHint.js';
-import { useEnumOptions } from '@podmoga/mobile/features/profile/hooks/useEnumOptions.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 

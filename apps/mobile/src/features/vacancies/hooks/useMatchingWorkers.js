@@ -6,8 +6,7 @@ import {
   SCHEDULE,
 } from '@podmoga/domain';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
-import { useSession } from '@podmoga/mobile/core/session/index.js';
-import { useBlockedUsers } from '@podmoga/mobile/features/blocking/hooks/useBlockedUsers.js';
+import { useSearchViewer } from '@podmoga/mobile/features/search/hooks/useSearchViewer.js';
 import { searchListings } from '@podmoga/mobile/features/search/services/searchService.js';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
@@ -35,15 +34,14 @@ function buildMatchCriteria(vacancy) {
  */
 export function useMatchingWorkers(vacancy) {
   const firebase = useFirebase();
-  const { userId } = useSession();
-  const { blockedUserIds } = useBlockedUsers();
+  const viewer = useSearchViewer();
   const criteria = buildMatchCriteria(vacancy);
   return useInfiniteQuery({
-    queryKey: ['search', 'matchingWorkers', criteria, blockedUserIds],
+    queryKey: ['search', 'matchingWorkers', criteria, viewer.blockedUserIds],
     queryFn: ({ pageParam }) =>
       searchListings(firebase, {
         criteria,
-        viewer: { userId, blockedUserIds, nowMs: Date.now() },
+        viewer: { ...viewer, nowMs: Date.now() },
         continuation: pageParam,
       }),
     initialPageParam: null,

@@ -1,6 +1,6 @@
 import { getVacancyAction, VACANCY_ACTION, VACANCY_STATUS } from '@podmoga/domain';
 import { useConfirm, useToast } from '@podmoga/mobile/core/components/index.js';
-import { useCurrentTime } from '@podmoga/mobile/features/interviews/hooks/useCurrentTime.js';
+import { useCurrentTime } from '@podmoga/mobile/core/hooks/index.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteVacancy, useSetVacancyStatus } from './useVacancyMutations.js';

@@ -1,7 +1,6 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
-import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
+import { useLiveList, useLiveQuery } from '@podmoga/mobile/core/query/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
-import { useLiveList } from '@podmoga/mobile/features/responses/hooks/useLiveList.js';
 import { useQuery } from '@tanstack/react-query';
 import {
   readEditableVacancy,

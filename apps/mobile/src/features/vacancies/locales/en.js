@@ -94,7 +94,6 @@ export const en = {
     anyStartDate: 'To be agreed',
     urgentHint: 'A mark in search: you need help in the next few days',
     location: 'Where the job is',
-    city: 'City',
     saveDraft: 'Save draft',
     preview: 'Preview',
     previewTitle: 'What helpers will see',

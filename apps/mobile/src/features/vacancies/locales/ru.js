@@ -100,7 +100,6 @@ export const ru = {
     anyStartDate: 'По договорённости',
     urgentHint: 'Отметка в поиске: помощь нужна в ближайшие дни',
     location: 'Где работать',
-    city: 'Город',
     saveDraft: 'В черновики',
     preview: 'Просмотр',
     previewTitle: 'Так увидят помощники',

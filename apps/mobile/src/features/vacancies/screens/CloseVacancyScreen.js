@@ -13,6 +13,7 @@ import {
 import { useImageUrl } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { getPublicUserName, usePublicUser } from '@podmoga/mobile/core/session/index.js';
+import { useBlockedUsers } from '@podmoga/mobile/features/blocking/hooks/useBlockedUsers.js';
 import { useVacancyResponses } from '@podmoga/mobile/features/responses/hooks/useResponseQueries.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,6 +48,7 @@ export function CloseVacancyScreen({ route, navigation }) {
   const toast = useToast();
   const isOnline = useIsOnline();
   const query = useVacancyResponses(vacancyId, PENDING_RESPONSE_STATUSES);
+  const { isBlocked } = useBlockedUsers();
   const statusChange = useSetVacancyStatus();
   const [hiredWorkerId, setHiredWorkerId] = useState(null);
 
@@ -95,7 +97,7 @@ export function CloseVacancyScreen({ route, navigation }) {
     >
       <PagedList
         query={query}
-        items={query.data}
+        items={query.data?.filter(({ workerId }) => !isBlocked(workerId))}
         header={header}
         renderItem={({ item }) => (
           <ApplicantOption

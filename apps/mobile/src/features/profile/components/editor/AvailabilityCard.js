@@ -6,12 +6,15 @@ import {
   SCHEDULE,
 } from '@podmoga/domain';
 import { Card } from '@podmoga/mobile/core/components/index.js';
-import { DateField, FormChips, useFormField } from '@podmoga/mobile/core/forms/index.js';
+import {
+  DateField,
+  FormChips,
+  useEnumOptions,
+  useFormField,
+} from '@podmoga/mobile/core/forms/index.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
-import { useEnumOptions } from '../../hooks/useEnumOptions.js';
 
 function AvailableFromField() {
   const { t } = useTranslation('profile');

@@ -1,10 +1,14 @@
 import { LIMITS, SPOKEN_LANGUAGE } from '@podmoga/domain';
 import { Card } from '@podmoga/mobile/core/components/index.js';
-import { FormChips, FormSwitch, FormTextField } from '@podmoga/mobile/core/forms/index.js';
+import {
+  FormChips,
+  FormSwitch,
+  FormTextField,
+  useEnumOptions,
+} from '@podmoga/mobile/core/forms/index.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useEnumOptions } from '../../hooks/useEnumOptions.js';
 import { SkillsField } from './SkillsField.js';
 
 /**

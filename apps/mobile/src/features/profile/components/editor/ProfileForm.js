@@ -9,6 +9,7 @@ import {
 } from '@podmoga/mobile/core/components/index.js';
 import { Form } from '@podmoga/mobile/core/forms/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
+import { LocationCard } from '@podmoga/mobile/features/location/components/LocationCard.js';
 import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
 import { useEffect, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -21,7 +22,6 @@ import { WorkerDetails } from '../WorkerDetails.js';
 import { AvailabilityCard } from './AvailabilityCard.js';
 import { ExperienceCard, ExtrasCard } from './BackgroundCards.js';
 import { CertificatesCard } from './CertificatesCard.js';
-import { HomeCard } from './HomeCard.js';
 import { IdentityCard } from './IdentityCard.js';
 import { ServicesCard } from './ServicesCard.js';
 
@@ -96,7 +96,7 @@ export function ProfileForm({ profile, address, focusField }) {
         <FormCompleteness photoUrl={profile.photoUrl} />
         <IdentityCard photoUrl={profile.photoUrl} />
         <ServicesCard />
-        <HomeCard />
+        <LocationCard title={t('sections.home')} amountName="hourlyRate" />
         {!profile.published && <Banner icon="checkmark-done" message={t('editor.essentials')} />}
         <AvailabilityCard />
         <ExperienceCard />

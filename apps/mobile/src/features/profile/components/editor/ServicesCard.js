@@ -9,12 +9,10 @@ import {
 } from '@podmoga/domain';
 import { Card, Column } from '@podmoga/mobile/core/components/index.js';
 import { getCurrencySymbol } from '@podmoga/mobile/core/format/index.js';
-import { FormChips, FormTextField } from '@podmoga/mobile/core/forms/index.js';
+import { FormChips, FormTextField, useEnumOptions } from '@podmoga/mobile/core/forms/index.js';
 import { PayGuideHint } from '@podmoga/mobile/features/payGuides/components/PayGuideHint.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-
-import { useEnumOptions } from '../../hooks/useEnumOptions.js';
 
 /**
  * The categories, their details, and the rate with the pay guide of the first chosen category.

@@ -1,5 +1,5 @@
-import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
 import { useState } from 'react';
+import { useLiveQuery } from './useLiveQuery.js';
 
 const PAGE_SIZE = 20;
 /** The rules refuse a query with a higher limit. */

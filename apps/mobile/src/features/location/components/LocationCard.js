@@ -3,17 +3,20 @@ import { Card, useDisclosure, useToast } from '@podmoga/mobile/core/components/i
 import { useFormat } from '@podmoga/mobile/core/format/index.js';
 import { SelectField, useFormField } from '@podmoga/mobile/core/forms/index.js';
 import { CityPickerSheet } from '@podmoga/mobile/features/account/components/CityPickerSheet.js';
-import { LocationField } from '@podmoga/mobile/features/location/components/LocationField.js';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LocationField } from './LocationField.js';
+
 /**
- * The city, the pin and the private address.
+ * The `cityId`, `point` and `address` fields of the enclosing form. Another city removes the pin,
+ * and another currency also empties the field `amountName`.
+ * @param {{title: string, amountName: string}} props
  * @returns {import('react').ReactNode}
  */
-export function HomeCard() {
-  const { t } = useTranslation('profile');
+export function LocationCard({ title, amountName }) {
+  const { t } = useTranslation('location');
   const { formatCityName } = useFormat();
   const toast = useToast();
   const { clearErrors, getValues, setValue } = useFormContext();
@@ -24,11 +27,13 @@ export function HomeCard() {
   const city = getCity(cityId);
 
   function changeCity(nextCityId) {
+    if (nextCityId === cityId) return;
     setCityId(nextCityId);
+    point.onChange(null);
     const changesCurrency = getCityCurrency(getCity(nextCityId)) !== getCityCurrency(city);
-    if (changesCurrency && getValues('hourlyRate')) {
-      setValue('hourlyRate', '');
-      toast.show(t('editor.currencyChanged'));
+    if (changesCurrency && getValues(amountName)) {
+      setValue(amountName, '');
+      toast.show(t('currencyChanged'));
     }
   }
 
@@ -39,9 +44,9 @@ export function HomeCard() {
   }
 
   return (
-    <Card ref={pointRef} collapsable={false} title={t('sections.home')}>
+    <Card ref={pointRef} collapsable={false} title={title}>
       <SelectField
-        label={t('fields.city')}
+        label={t('account:city.label')}
         value={formatCityName(city)}
         onPress={cityPicker.open}
       />
