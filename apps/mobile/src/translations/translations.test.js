@@ -7,6 +7,7 @@ import { TRANSLATIONS } from './index.js';
 
 const PLURAL_FORMS = { ru: ['few', 'many', 'one', 'other'], en: ['one', 'other'] };
 const PLURAL_SUFFIX = /_(one|few|many|other)$/;
+const KEY_GROUP_READ_WHOLE = /^(auth\.legal\.\w+\.sections|common\.(budgetUnit|childAgeGroup))\./;
 
 function listKeys(texts, prefix = '') {
   return Object.entries(texts).flatMap(([key, value]) =>
@@ -19,27 +20,31 @@ function listBaseKeys(language) {
   return [...new Set(keys.map((key) => key.replace(PLURAL_SUFFIX, '')))];
 }
 
-function readSourceCode() {
+function readSourceFiles() {
   const sourceDirectory = join(expect.getState().testPath, '../..');
   return readdirSync(sourceDirectory, { recursive: true })
     .filter((path) => path.endsWith('.js') && !/locales|\.test\.js$/.test(path))
-    .map((path) => readFileSync(join(sourceDirectory, path), 'utf8'))
-    .join('\n');
+    .map((path) => readFileSync(join(sourceDirectory, path), 'utf8'));
 }
 
 /** One pattern for each string literal that could be a key. An interpolation matches one segment. */
 function listKeyPatterns(sourceCode) {
+  const namespaces = sourceCode.match(/(?<=useTranslation\(')\w+/g) ?? ['\\w+'];
   const literals = sourceCode.replace(/\$\{[^}]*\}/g, '*').match(/(?<=['"`])[\w.:*]+(?=['"`])/g);
-  return [...new Set(literals)]
+  return (literals ?? [])
     .filter((literal) => /\w/.test(literal.replace(/^\w+:/, '')))
-    .map((literal) => literal.replace(':', '.').replaceAll('.', '\\.').replaceAll('*', '\\w+'));
+    .map((literal) => (literal.includes(':') ? literal : `(${namespaces.join('|')}):${literal}`))
+    .map((key) => key.replace(/[.:]/g, '\\.').replaceAll('*', '\\w+'));
 }
 
 it('has no key that the code does not name', () => {
-  const patterns = listKeyPatterns(readSourceCode()).join('|');
-  const usedKeyPattern = new RegExp(`^(\\w+\\.)?(${patterns})$`);
+  const patterns = new Set(readSourceFiles().flatMap(listKeyPatterns));
+  const namedKeyPattern = new RegExp(`^(${[...patterns].join('|')})$`);
+  const unusedKeys = listBaseKeys('ru').filter(
+    (key) => !namedKeyPattern.test(key) && !KEY_GROUP_READ_WHOLE.test(key),
+  );
 
-  expect(listBaseKeys('ru').filter((key) => !usedKeyPattern.test(key))).toEqual([]);
+  expect(unusedKeys).toEqual([]);
 });
 
 it('has the same keys in Russian and English', () => {

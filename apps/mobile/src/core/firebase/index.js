@@ -3,7 +3,6 @@ export { awaitWrite } from './awaitWrite.js';
 export { callFunction } from './callFunction.js';
 export { createFirebaseClient } from './createFirebaseClient.js';
 export { readDocument, readDocumentsByIds, readPage, readQuery } from './reads.js';
-export { subscribeToDocument, subscribeToQuery, subscribeToSnapshots } from './subscriptions.js';
-export { toDomainError } from './toDomainError.js';
+export { subscribeToDocument, subscribeToQuery } from './subscriptions.js';
 export { toEntity } from './toEntity.js';
 export { withTimeout } from './withTimeout.js';

@@ -14,7 +14,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
  * @param {(error: Error) => void} [onError] Called on each failure, before the retry.
  * @returns {() => void} Stops listening.
  */
-export function subscribeToSnapshots(target, onData, onError) {
+function subscribeToSnapshots(target, onData, onError) {
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let retryTimer;
   let stopListener;

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Checkbox, OptionSheet, SwitchRow, useDisclosure } from '../components/index.js';
+import { Checkbox, SwitchRow } from '../components/index.js';
 import { ChipSelect } from './ChipSelect.js';
 import { Field } from './Field.js';
-import { SelectField } from './SelectField.js';
 import { TagInput } from './TagInput.js';
 import { TextField } from './TextField.js';
 import { useFormField } from './useFormField.js';
@@ -75,29 +74,6 @@ export function FormTagInput({ name, label, optional, hint, ...props }) {
         <TagInput label={label} value={value ?? []} onChange={onChange} {...props} />
       )}
     </FormField>
-  );
-}
-
-/**
- * A SelectField that opens an OptionSheet, bound to a form field.
- * @param {FormFieldProps & {options: object[], placeholder?: string, icon?: string}} props
- * @returns {import('react').ReactNode}
- */
-export function FormSelect({ name, options, ...props }) {
-  const { value, onChange, error, fieldRef } = useFormField(name);
-  const { open, sheetProps } = useDisclosure();
-  const selectedLabel = options.find((option) => option.value === value)?.label;
-  return (
-    <>
-      <SelectField ref={fieldRef} value={selectedLabel} error={error} onPress={open} {...props} />
-      <OptionSheet
-        title={props.label}
-        options={options}
-        value={value}
-        onChange={onChange}
-        {...sheetProps}
-      />
-    </>
   );
 }
 

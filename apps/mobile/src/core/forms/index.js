@@ -6,14 +6,12 @@ export {
   FormCheckbox,
   FormChips,
   FormField,
-  FormSelect,
   FormSwitch,
   FormTagInput,
   FormTextField,
 } from './FormControls.js';
 export { SelectField } from './SelectField.js';
-export { TagInput } from './TagInput.js';
-export { Input, SearchField, TextField } from './TextField.js';
+export { SearchField, TextField } from './TextField.js';
 export { useEnumOptions } from './useEnumOptions.js';
 export { useFormDraft } from './useFormDraft.js';
 export { useFormField } from './useFormField.js';

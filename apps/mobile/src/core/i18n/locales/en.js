@@ -4,9 +4,6 @@ export const en = {
   deletedUser: 'Deleted user',
   blockedUser: 'Blocked user',
   action: {
-    back: 'Back',
-    cancel: 'Cancel',
-    close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
     done: 'Done',

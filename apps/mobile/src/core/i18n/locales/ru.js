@@ -4,9 +4,6 @@ export const ru = {
   deletedUser: 'Удалённый аккаунт',
   blockedUser: 'Заблокированный аккаунт',
   action: {
-    back: 'Назад',
-    cancel: 'Отмена',
-    close: 'Закрыть',
     continue: 'Продолжить',
     delete: 'Удалить',
     done: 'Готово',

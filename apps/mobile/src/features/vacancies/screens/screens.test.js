@@ -37,6 +37,18 @@ describe('VacancyEditorScreen', () => {
     expect(screen.getByRole('radio', { name: 'Вахта' })).toBeChecked();
   });
 
+  it('empties the pay when the new city has another currency', async () => {
+    await renderScreen(VacancyEditorScreen);
+    fireEvent.changeText(screen.getByLabelText('Оплата'), '600');
+
+    pressButton('Город: Москва');
+    fireEvent.changeText(await screen.findByPlaceholderText('Название города'), 'Алматы');
+    fireEvent.press(screen.getByRole('radio', { name: /^Алматы/ }));
+
+    expect(await screen.findByText(/другая валюта/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Оплата', { hidden: true })).toHaveDisplayValue('');
+  });
+
   it('hints at requirements on the worker', async () => {
     await renderScreen(VacancyEditorScreen);
     fireEvent.changeText(screen.getByLabelText('Название'), 'Нужна женщина до 45 лет');
