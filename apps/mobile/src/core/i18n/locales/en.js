@@ -4,6 +4,7 @@ export const en = {
   deletedUser: 'Deleted user',
   blockedUser: 'Blocked user',
   action: {
+    back: 'Back',
     continue: 'Continue',
     delete: 'Delete',
     done: 'Done',

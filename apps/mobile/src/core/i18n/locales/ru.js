@@ -4,6 +4,7 @@ export const ru = {
   deletedUser: 'Удалённый аккаунт',
   blockedUser: 'Заблокированный аккаунт',
   action: {
+    back: 'Назад',
     continue: 'Продолжить',
     delete: 'Удалить',
     done: 'Готово',

@@ -1,4 +1,5 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { usePagedQuery } from '@podmoga/mobile/core/query/index.js';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
@@ -7,7 +8,6 @@ import {
   setModeratorRole,
   setUserBlocked,
 } from '../services/userService.js';
-import { usePagedQuery } from './usePagedQuery.js';
 
 const USERS_QUERY_KEY = ['moderatedUsers'];
 

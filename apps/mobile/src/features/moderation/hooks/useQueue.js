@@ -1,10 +1,10 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { usePagedQuery } from '@podmoga/mobile/core/query/index.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { countQueueItems, readQueueItem, readQueuePage } from '../services/queueService.js';
 import { readCaseReports } from '../services/reportService.js';
-import { usePagedQuery } from './usePagedQuery.js';
 
 export { QUEUE } from '../services/queueService.js';
 

@@ -1,7 +1,7 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
-import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
+import { useLiveQuery, usePagedQuery } from '@podmoga/mobile/core/query/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
   markNotificationsRead,
@@ -20,24 +20,19 @@ export const NOTIFICATIONS_QUERY_KEY = ['notifications'];
 export function useNotifications() {
   const firebase = useFirebase();
   const { userId } = useSession();
-  const query = useInfiniteQuery({
-    queryKey: NOTIFICATIONS_QUERY_KEY,
-    queryFn: ({ pageParam }) => readNotificationPage(firebase, { userId, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    gcTime: 0,
-  });
+  const readItems = (cursor) => readNotificationPage(firebase, { userId, cursor });
+  const query = usePagedQuery(NOTIFICATIONS_QUERY_KEY, readItems, { gcTime: 0 });
 
   const { mutate: markRead } = useMutation({
     mutationFn: (ids) => markNotificationsRead(firebase, userId, ids),
   });
-  const pages = query.data?.pages;
+  const notifications = query.data;
   useEffect(() => {
-    const unreadItems = (pages ?? []).flatMap(({ items }) => items.filter(({ read }) => !read));
+    const unreadItems = (notifications ?? []).filter(({ read }) => !read);
     if (unreadItems.length > 0) markRead(unreadItems.map(({ id }) => id));
-  }, [pages, markRead]);
+  }, [notifications, markRead]);
 
-  return { query, notifications: pages?.flatMap(({ items }) => items) ?? [] };
+  return { query, notifications: notifications ?? [] };
 }
 
 /** @returns {number} The count of unread notifications, up to 10. */

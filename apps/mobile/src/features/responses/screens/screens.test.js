@@ -37,7 +37,7 @@ describe('ResponseEditorScreen', () => {
 });
 
 describe('VacancyResponsesScreen', () => {
-  function renderResponse(fields, callables) {
+  function renderResponse(fields, callables, queryData = []) {
     const response = buildResponse({ vacancy: VACANCY, workerId: 'w1', ...fields });
     const listKey = ['responses', 'received', 'v1', LISTED_RESPONSE_STATUSES, 20];
     return renderScreen(VacancyResponsesScreen, {
@@ -46,6 +46,7 @@ describe('VacancyResponsesScreen', () => {
       queryData: [
         [['vacancy', 'v1'], VACANCY],
         [listKey, [{ ...response, id: 'v1_w1', createdAt: Date.now() }]],
+        ...queryData,
       ],
     });
   }
@@ -60,6 +61,16 @@ describe('VacancyResponsesScreen', () => {
     await waitFor(() =>
       expect(setResponseStatus).toHaveBeenCalledWith({ responseId: 'v1_w1', status: 'viewed' }),
     );
+  });
+
+  it('hides the message and the actions of a worker whom a moderator blocked', async () => {
+    await renderResponse({ message: 'Живу рядом' }, {}, [
+      [['publicUser', 'w1'], { blocked: true }],
+    ]);
+
+    expect(screen.getByText(/заблокирован/i)).toBeOnTheScreen();
+    expect(screen.queryByText('Живу рядом')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Написать' })).toBeNull();
   });
 
   it('offers only the transitions that an invited response has', async () => {

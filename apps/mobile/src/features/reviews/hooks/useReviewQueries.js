@@ -1,6 +1,5 @@
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
-import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useLiveQuery, usePagedQuery } from '@podmoga/mobile/core/query/index.js';
 import { readReviewPage, subscribeToLatestReviews } from '../services/reviewService.js';
 
 /**
@@ -21,13 +20,7 @@ export function useLatestReviews(workerId) {
  */
 export function useReviewPages(workerId) {
   const firebase = useFirebase();
-  return useInfiniteQuery({
-    queryKey: ['reviews', 'pages', workerId],
-    queryFn: ({ pageParam }) => readReviewPage(firebase, { workerId, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    // A notification about a new review opens this list, so each visit reads again.
-    staleTime: 0,
-  });
+  const readItems = (cursor) => readReviewPage(firebase, { workerId, cursor });
+  // A notification about a new review opens this list, so each visit reads again.
+  return usePagedQuery(['reviews', 'pages', workerId], readItems, { staleTime: 0 });
 }

@@ -13,7 +13,7 @@ import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoCapture } from './PhotoCapture.js';
 
@@ -40,11 +40,6 @@ export function PhotoField({ photo, disabled }) {
     [uri, imagePicker],
   );
 
-  function openCamera() {
-    Keyboard.dismiss();
-    open();
-  }
-
   function acceptImage(acceptedImage) {
     onChange(acceptedImage);
     close();
@@ -55,7 +50,7 @@ export function PhotoField({ photo, disabled }) {
       <Touchable
         aria-label={`${title}: ${actionLabel}`}
         disabled={disabled}
-        onPress={openCamera}
+        onPress={open}
         style={styles.row}
       >
         <View style={[styles.tile, !image && styles.emptyTile, error && styles.invalidTile]}>
