@@ -1,6 +1,5 @@
-import { choosePinAtDevice } from './steps/profile.js';
 import { createReviewedWorker, getReview, openWorkerProfile } from './steps/reviews.js';
-import { openVacancy, openVacancyEditor } from './steps/vacancies.js';
+import { openVacancy, openVacancyPreview } from './steps/vacancies.js';
 import { expect, test } from './support/index.js';
 
 const NETWORK_ERROR_TEXT = 'Нет связи с сервером';
@@ -22,15 +21,6 @@ function failRequests(page, url, { isDelivered }) {
 async function readDocuments(db, collectionName, [field, value]) {
   const { docs } = await db.collection(collectionName).where(field, '==', value).get();
   return docs.map((snapshot) => snapshot.data());
-}
-
-async function openVacancyPreview(page) {
-  await openVacancyEditor(page);
-  await page.getByRole('radio', { name: 'Няня', exact: true }).click();
-  await getButton(page, 'Шаблон: Няня на вечер').click();
-  await page.getByRole('textbox', { name: 'Оплата' }).fill('600');
-  await choosePinAtDevice(page);
-  await getButton(page, 'Просмотр').click();
 }
 
 test.beforeEach(({ consoleErrors }) => {

@@ -23,13 +23,12 @@ export async function openVacancyEditor(page) {
 }
 
 /**
- * Publishes a nanny vacancy from a template, pinned at the device's position, and stops at the
- * matching workers. The button «Готово» leads back to My items.
+ * Fills a nanny vacancy from a template, pinned at the device's position, and opens its preview.
  * @param {Page} page
  * @param {{title?: string, budget?: string}} [fields]
  * @returns {Promise<void>}
  */
-export async function publishVacancy(page, { title, budget = '600' } = {}) {
+export async function openVacancyPreview(page, { title, budget = '600' } = {}) {
   await openVacancyEditor(page);
   await page.getByRole('radio', { name: 'Няня', exact: true }).click();
   await page.getByRole('button', { name: 'Шаблон: Няня на вечер' }).click();
@@ -37,6 +36,17 @@ export async function publishVacancy(page, { title, budget = '600' } = {}) {
   await page.getByRole('textbox', { name: 'Оплата' }).fill(budget);
   await choosePinAtDevice(page);
   await page.getByRole('button', { name: 'Просмотр' }).click();
+}
+
+/**
+ * Publishes the vacancy of `openVacancyPreview`, and stops at the matching workers. The button
+ * «Готово» leads back to My items.
+ * @param {Page} page
+ * @param {{title?: string, budget?: string}} [fields]
+ * @returns {Promise<void>}
+ */
+export async function publishVacancy(page, fields) {
+  await openVacancyPreview(page, fields);
   await page.getByRole('button', { name: 'Опубликовать' }).click();
   await expect(page.getByText('Вакансия опубликована')).toBeVisible();
 }

@@ -1,17 +1,19 @@
-import { useStoredState } from '@podmoga/mobile/core/storage/index.js';
+import { useUserStorage } from '@podmoga/mobile/core/storage/index.js';
 import { usePushPermission } from './usePushPermission.js';
 
+const STORAGE_KEY = 'push/hasAsked';
+
 /**
- * @returns {() => void} Asks for the notification permission, once per account on a device. Call
+ * @returns {() => Promise<void>} Asks for the notification permission, once per account on a device. Call
  *   it after an action whose answer arrives later, such as a response or a message.
  */
 export function useRequestPushPermission() {
   const { permission, requestPermission } = usePushPermission();
-  const [hasAsked, setHasAsked] = useStoredState('push/hasAsked', false);
+  const storage = useUserStorage();
 
-  return () => {
-    if (hasAsked || permission?.granted) return;
-    setHasAsked(true);
-    requestPermission();
+  return async function requestPushPermission() {
+    if (permission?.granted || (await storage.getItem(STORAGE_KEY))) return;
+    await storage.setItem(STORAGE_KEY, true);
+    await requestPermission();
   };
 }

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@podmoga/domain';
 import { renderScreen } from '@podmoga/mobile/testing/index.js';
 import { hashKey } from '@tanstack/react-query';
-import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { parseSearchSettings } from '../searchSettings.js';
@@ -161,7 +161,7 @@ it('reads the position again on pull to refresh, and keeps the results when the 
   );
   await screen.findByText('Марина');
 
-  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
   expect(await screen.findByRole('button', { name: /Повторить$/ })).toBeOnTheScreen();
   expect(screen.getByText('Марина')).toBeOnTheScreen();
