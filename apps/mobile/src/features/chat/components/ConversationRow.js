@@ -49,7 +49,8 @@ export function ConversationRow({ conversation }) {
     .filter(({ status }) => status !== DELIVERY_STATUS.SENT)
     .pop();
 
-  const { lastMessage, updatedAt, vacancyTitle } = conversation;
+  const { lastMessage, updatedAt } = conversation;
+  const vacancyTitle = participant.isSuspended ? null : conversation.vacancyTitle;
   const unreadCount = conversation.unreadCounts[userId] ?? 0;
   const time = isToday(updatedAt) ? formatTime(updatedAt) : formatDayLabel(updatedAt);
   const preview = unsentEntry

@@ -21,7 +21,9 @@ function OpenThread({ conversation }) {
   useMarkConversationRead(conversation, thread.items);
 
   const isReadOnly = participant.isDeleted || participant.isSuspended || isBlocked(participant.id);
-  const parties = { conversation, participant, isReadOnly };
+  // Without a title the thread shows neither the vacancy nor the cover message of a suspended party.
+  const vacancyTitle = participant.isSuspended ? null : conversation.vacancyTitle;
+  const parties = { conversation: { ...conversation, vacancyTitle }, participant, isReadOnly };
   const footer = isReadOnly ? (
     <ReadOnlyNotice participant={participant} onUnblock={() => unblockUser(participant.id)} />
   ) : (

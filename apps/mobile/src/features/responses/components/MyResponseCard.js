@@ -38,7 +38,7 @@ export function MyResponseCard({ response }) {
         <CategoryIcon category={response.vacancyCategory} />
         <Column gap="none" flex>
           <Text variant="cardTitle" numberOfLines={3}>
-            {response.vacancyTitle}
+            {employer?.blocked ? t('vacancies:detail.unavailableTitle') : response.vacancyTitle}
           </Text>
           <Text variant="secondary" tone="secondary">
             {byline.filter(Boolean).join(' · ')}

@@ -17,6 +17,21 @@ function MatchingWorkerList({ vacancy, header }) {
   const { t } = useTranslation('vacancies');
   const navigation = useNavigation();
   const query = useMatchingWorkers(vacancy);
+  // A page can end at the read limit with no match, which does not mean that there is nobody.
+  const emptyState = query.hasNextPage ? (
+    <EmptyState
+      icon="telescope-outline"
+      title={t('search:partial.title')}
+      action={{ label: t('search:partial.continue'), onPress: query.fetchNextPage }}
+    />
+  ) : (
+    <EmptyState
+      icon="people"
+      categories={[vacancy.category]}
+      title={t('matches.emptyTitle')}
+      message={t('matches.emptyMessage')}
+    />
+  );
   return (
     <PagedList
       query={query}
