@@ -30,6 +30,11 @@ function MatchingWorkerList({ vacancy, header }) {
       categories={[vacancy.category]}
       title={t('matches.emptyTitle')}
       message={t('matches.emptyMessage')}
+      secondaryAction={{
+        label: t('matches.search'),
+        icon: 'search',
+        onPress: () => navigation.popTo('Home', { screen: 'Search' }),
+      }}
     />
   );
   return (
@@ -48,19 +53,7 @@ function MatchingWorkerList({ vacancy, header }) {
           }
         />
       )}
-      empty={
-        <EmptyState
-          icon="people"
-          categories={[vacancy.category]}
-          title={t('matches.emptyTitle')}
-          message={t('matches.emptyMessage')}
-          secondaryAction={{
-            label: t('matches.search'),
-            icon: 'search',
-            onPress: () => navigation.popTo('Home', { screen: 'Search' }),
-          }}
-        />
-      }
+      empty={emptyState}
     />
   );
 }

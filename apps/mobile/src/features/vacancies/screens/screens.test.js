@@ -2,6 +2,7 @@ import { buildVacancy } from '@podmoga/dev-seed/builders.js';
 import { DAY_MS, DomainError, ERROR_CODE } from '@podmoga/domain';
 import { renderScreen } from '@podmoga/mobile/testing/index.js';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { MatchingWorkersScreen } from './MatchingWorkersScreen.js';
 import { MyItemsScreen } from './MyItemsScreen.js';
 import { VacancyDetailScreen } from './VacancyDetailScreen.js';
 import { VacancyEditorScreen } from './VacancyEditorScreen.js';
@@ -136,5 +137,20 @@ describe('VacancyDetailScreen', () => {
   it('says that a deleted vacancy is no longer available', async () => {
     await renderDetail(null);
     expect(screen.getByText('Вакансия больше недоступна')).toBeOnTheScreen();
+  });
+});
+
+describe('MatchingWorkersScreen', () => {
+  it('offers to continue after a page that ended at the read limit with no match', async () => {
+    const { queryClient } = await renderScreen(MatchingWorkersScreen, {
+      params: { vacancyId: 'v1' },
+      queryData: [[['vacancy', 'v1'], createVacancy()]],
+    });
+    await screen.findByRole('button', { name: 'Повторить' });
+
+    const data = { pages: [{ results: [], continuation: {} }], pageParams: [null] };
+    queryClient.setQueriesData({ queryKey: ['search', 'matchingWorkers'] }, data);
+
+    expect(await screen.findByRole('button', { name: 'Искать дальше' })).toBeOnTheScreen();
   });
 });
