@@ -66,14 +66,12 @@ async function createProfile({ callFunction, db }, user) {
   await upload('profile_photo', 'photo');
   await upload('certificate', 'certificate', PERSONAL_DATA.certificateTitle);
   await upload('identity_document', 'abandoned');
-  await db
-    .doc(`workerProfiles/${user.id}`)
-    .update({
-      birthYear: 1980,
-      categories: ['nanny'],
-      about: PERSONAL_DATA.about,
-      published: true,
-    });
+  await db.doc(`workerProfiles/${user.id}`).update({
+    birthYear: 1980,
+    categories: ['nanny'],
+    about: PERSONAL_DATA.about,
+    published: true,
+  });
 
   const imageIds = [await upload('identity_document', 'a'), await upload('identity_document', 'b')];
   const passportMasked = PERSONAL_DATA.passportDigits;
