@@ -52,7 +52,7 @@ test('verification queue', async ({ openApp, setOffline, t }) => {
   await captureScreen(page, 'moderation-rejection-reasons');
   await getButton(page, t('ui:close')).click();
 
-  await getButton(page, t('common:action.back')).click();
+  await getButton(page, t('ui:back')).click();
   await setOffline(page, true);
   await selectQueue(page, t, 'decided');
   await page.getByRole('heading', { name: t('ui:offline.title') }).waitFor();
@@ -96,7 +96,7 @@ test('decided review and blocked author', async ({ db, factories, openApp, t }) 
   await captureLoadedScreen(page, 'moderation-report-review');
 
   await confirmUserAction(page, t, 'block');
-  await getButton(page, t('common:action.back')).click();
+  await getButton(page, t('ui:back')).click();
   await getButton(page, t('moderation:users.title')).click();
   await page.getByRole('heading', { name: t('moderation:users.blockedList.heading') }).waitFor();
   await expect(page.getByRole('alert')).toBeHidden();

@@ -44,7 +44,7 @@ test('reviews of a worker', async ({ factories, openApp, t }) => {
   await expect(getReview(page, 'Динара')).toBeVisible();
   await captureScreen(page, 'reviews-list');
 
-  await getButton(page, t('common:action.back')).click();
+  await getButton(page, t('ui:back')).click();
   await getButton(page, t('common:action.more')).click();
   await page
     .getByRole('dialog')
@@ -70,7 +70,7 @@ test('review editor', async ({ factories, openApp, db, t }) => {
   await expect(page.getByText(t('errors:validation.rating_required'))).toBeVisible();
   await captureScreen(page, 'reviews-editor-errors');
 
-  await getButton(page, t('common:action.back')).click();
+  await getButton(page, t('ui:back')).click();
   const review = await factories.createReview(employer, worker, {
     rating: 4,
     reply: 'Спасибо за отзыв!',

@@ -60,7 +60,7 @@ test('employer form and camera states', async ({ factories, openApp, t }) => {
     await expect(locator).toBeVisible();
     await waitForModalFade(page);
     await captureScreen(page, name);
-    await getButton(page.getByRole('dialog'), t('common:action.back')).click();
+    await getButton(page.getByRole('dialog'), t('ui:back')).click();
     await expect(page.getByRole('dialog')).toBeHidden();
   }
 

@@ -25,6 +25,7 @@ function buildProfileFields(random, demoCity, { category, age }) {
   const texts = WORKER_TEXTS[category];
   const pickValues = (enumeration, max) =>
     random.pickItems(Object.values(enumeration), random.getInteger(1, max));
+  const takesSideJobsOnly = random.getBoolean(0.15);
   const lastActiveMs = Date.now() - random.pickItem([0, 0, 0, 1, 1, 3, 9]) * DAY_MS;
   return {
     birthYear: new Date().getFullYear() - age,
@@ -32,12 +33,12 @@ function buildProfileFields(random, demoCity, { category, age }) {
     skills: random.pickItems(getSuggestedSkills([category]), random.getInteger(2, 4)),
     tutorSubjects: category === CATEGORY.TUTOR ? pickValues(TUTOR_SUBJECT, 2) : [],
     childAgeGroups: category === CATEGORY.NANNY ? pickValues(CHILD_AGE_GROUP, 3) : [],
-    schedules: pickValues(SCHEDULE, 2),
+    schedules: takesSideJobsOnly ? [SCHEDULE.PART_TIME] : pickValues(SCHEDULE, 2),
     languages: [
       ...demoCity.languages,
       ...(random.getBoolean(0.2) ? [SPOKEN_LANGUAGE.ENGLISH] : []),
     ],
-    availability: random.getBoolean(0.75) ? AVAILABILITY.LOOKING : AVAILABILITY.SIDE_JOBS,
+    availability: takesSideJobsOnly ? AVAILABILITY.SIDE_JOBS : AVAILABILITY.LOOKING,
     hourlyRate: convertPrice(random.getInteger(...texts.rates), demoCity),
     experienceYears: random.getInteger(1, Math.min(age - 20, 25)),
     education: random.pickItem(texts.education),
