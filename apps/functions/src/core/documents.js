@@ -50,3 +50,21 @@ export function updateChangedFields(transaction, snapshot, fields) {
     transaction.update(snapshot.ref, fields);
   }
 }
+
+/**
+ * Keeps fields that are derived from other documents current, without locks. Concurrent
+ * transactions would abort each other and the writers of those documents. Instead every write is
+ * followed by another comparison, so the last of any concurrent runs leaves the current values.
+ * @param {FirebaseFirestore.DocumentReference} reference
+ * @param {(document: object) => Promise<object>} computeFields
+ * @returns {Promise<object | null>} The current document, or `null` when it is missing.
+ */
+export async function updateDerivedFields(reference, computeFields) {
+  for (;;) {
+    const document = await readDocument(reference);
+    if (!document) return null;
+    const fields = await computeFields(document);
+    if (!hasChangedFields(document, fields, Object.keys(fields))) return document;
+    await reference.update(fields);
+  }
+}

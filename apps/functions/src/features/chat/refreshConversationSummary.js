@@ -4,7 +4,7 @@ import {
   getMessagePreview,
   getOtherParticipantId,
 } from '@podmoga/domain';
-import { hasChangedFields, readDocument } from '@podmoga/functions/core/documents.js';
+import { updateDerivedFields } from '@podmoga/functions/core/documents.js';
 import {
   createUnreadQuery,
   getConversationReference,
@@ -55,20 +55,11 @@ async function computeSummary(db, conversation) {
 /**
  * Recomputes the inbox fields of a conversation from its messages and its participants' accounts.
  * A deleted participant is left out, as is the text of a hidden message or a deleted sender.
- *
- * A transaction would lock the message range and delay the senders. Instead every write is
- * followed by another comparison, so the last of any concurrent calls leaves the current values.
  * @param {import('@podmoga/functions/createFunctions.js').Context} context
  * @param {string} conversationId
  * @returns {Promise<object | null>} The conversation, or `null` when it does not exist.
  */
-export async function refreshConversationSummary({ db }, conversationId) {
+export function refreshConversationSummary({ db }, conversationId) {
   const reference = getConversationReference(db, conversationId);
-  for (;;) {
-    const conversation = await readDocument(reference);
-    if (!conversation) return null;
-    const summary = await computeSummary(db, conversation);
-    if (!hasChangedFields(conversation, summary, Object.keys(summary))) return conversation;
-    await reference.update(summary);
-  }
+  return updateDerivedFields(reference, (conversation) => computeSummary(db, conversation));
 }

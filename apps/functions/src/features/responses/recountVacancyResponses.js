@@ -1,7 +1,17 @@
 import { COLLECTION, LISTED_RESPONSE_STATUSES, RESPONSE_STATUS } from '@podmoga/domain';
 import { defineTrigger } from '@podmoga/functions/core/definitions.js';
-import { hasChangedFields, readDocument } from '@podmoga/functions/core/documents.js';
+import { hasChangedFields, updateDerivedFields } from '@podmoga/functions/core/documents.js';
 import { queryVacancyResponses } from './queryVacancyResponses.js';
+
+async function computeCounts(db, { id: vacancyId, employerId }) {
+  const query = queryVacancyResponses(db, { vacancyId, employerId });
+  const countResponses = async (statuses) =>
+    (await query.where('status', 'in', statuses).count().get()).data().count;
+  const [responseCount, newResponseCount] = await Promise.all(
+    [LISTED_RESPONSE_STATUSES, [RESPONSE_STATUS.SENT]].map(countResponses),
+  );
+  return { responseCount, newResponseCount };
+}
 
 /** Recomputes `responseCount` and `newResponseCount` of a vacancy from its stored responses. */
 export const recountVacancyResponses = defineTrigger({
@@ -10,20 +20,6 @@ export const recountVacancyResponses = defineTrigger({
     if (!hasChangedFields(before, after, ['status'])) return;
     const { vacancyId } = after ?? before;
     const reference = db.collection(COLLECTION.VACANCIES).doc(vacancyId);
-
-    await db.runTransaction(async (transaction) => {
-      const vacancy = await readDocument(reference, transaction);
-      if (!vacancy) return;
-      const query = queryVacancyResponses(db, { vacancyId, employerId: vacancy.employerId });
-      const countResponses = async (statuses) =>
-        (await transaction.get(query.where('status', 'in', statuses).count())).data().count;
-      const counts = {
-        responseCount: await countResponses(LISTED_RESPONSE_STATUSES),
-        newResponseCount: await countResponses([RESPONSE_STATUS.SENT]),
-      };
-      if (hasChangedFields(vacancy, counts, Object.keys(counts))) {
-        transaction.update(reference, counts);
-      }
-    });
+    await updateDerivedFields(reference, (vacancy) => computeCounts(db, vacancy));
   },
 });

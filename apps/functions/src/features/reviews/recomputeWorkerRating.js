@@ -1,6 +1,6 @@
 import { buildRatingSummary, COLLECTION, RATINGS } from '@podmoga/domain';
 import { defineTrigger } from '@podmoga/functions/core/definitions.js';
-import { hasChangedFields, readDocument } from '@podmoga/functions/core/documents.js';
+import { hasChangedFields, updateDerivedFields } from '@podmoga/functions/core/documents.js';
 
 async function computeRatingSummary(db, workerId) {
   const visibleReviews = db
@@ -13,24 +13,13 @@ async function computeRatingSummary(db, workerId) {
   return buildRatingSummary(counts.map((snapshot) => snapshot.data().count));
 }
 
-/**
- * Recomputes the rating fields of a profile from its visible reviews.
- *
- * Concurrent transactions on one profile would abort each other. Instead every write is followed by
- * another comparison, so the last of any concurrent runs leaves the current values.
- */
+/** Recomputes the rating fields of a profile from its visible reviews. */
 export const recomputeWorkerRating = defineTrigger({
   document: `${COLLECTION.REVIEWS}/{reviewId}`,
   async handler({ db }, { before, after }) {
     if (!hasChangedFields(before, after, ['rating', 'hidden'])) return;
     const { workerId } = after ?? before;
     const reference = db.collection(COLLECTION.WORKER_PROFILES).doc(workerId);
-    for (;;) {
-      const profile = await readDocument(reference);
-      if (!profile) return;
-      const summary = await computeRatingSummary(db, workerId);
-      if (!hasChangedFields(profile, summary, Object.keys(summary))) return;
-      await reference.update(summary);
-    }
+    await updateDerivedFields(reference, () => computeRatingSummary(db, workerId));
   },
 });
