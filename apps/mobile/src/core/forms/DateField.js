@@ -76,6 +76,17 @@ export function DateField({ mode = 'date', value, onChange, min, max, ...props }
  * @returns {import('react').ReactNode}
  */
 export function FormDateField({ name, ...props }) {
+  const { t } = useTranslation('ui');
   const { value, onChange, error, fieldRef } = useFormField(name);
-  return <DateField ref={fieldRef} value={value} onChange={onChange} error={error} {...props} />;
+  // The general text for a missing value asks the user to type.
+  const missingValueError = props.mode === 'time' ? t('form.timeRequired') : t('form.dateRequired');
+  return (
+    <DateField
+      ref={fieldRef}
+      value={value}
+      onChange={onChange}
+      error={error && !value ? missingValueError : error}
+      {...props}
+    />
+  );
 }

@@ -28,6 +28,8 @@ export const en = {
     optional: 'optional',
     remove: 'Remove: {{value}}',
     select: 'Select',
+    dateRequired: 'Choose a date',
+    timeRequired: 'Choose a time',
     tagLimit: 'You can choose up to {{limit}}',
   },
   format: {

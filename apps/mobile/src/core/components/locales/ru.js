@@ -28,6 +28,8 @@ export const ru = {
     optional: 'необязательно',
     remove: 'Убрать: {{value}}',
     select: 'Выбрать',
+    dateRequired: 'Выберите дату',
+    timeRequired: 'Выберите время',
     tagLimit: 'Можно выбрать не больше {{limit}}',
   },
   format: {

@@ -69,3 +69,15 @@ test("a retry after a lost answer reuses the clientId, in the vacancy's city", a
   expect(secondRequest).toEqual(firstRequest);
   expect(firstRequest).toMatchObject({ cityId: 'almaty', date, time: '10:00' });
 });
+
+test('an empty invitation asks for a date and a time', async () => {
+  await renderScreen(InterviewInvitationScreen, {
+    params: { workerId: 'worker1' },
+    queryData: [WORKER_DATA],
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Отправить приглашение' }));
+
+  expect(await screen.findByText('Выберите дату')).toBeOnTheScreen();
+  expect(screen.getByText('Выберите время')).toBeOnTheScreen();
+});

@@ -9,7 +9,7 @@ import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useLatestReviews } from '../hooks/useReviewQueries.js';
+import { LATEST_REVIEW_COUNT, useLatestReviews } from '../hooks/useReviewQueries.js';
 import { RatingSummary } from './RatingSummary.js';
 import { ReviewAction } from './ReviewAction.js';
 import { ReviewCard } from './ReviewCard.js';
@@ -44,7 +44,10 @@ export function ProfileReviews({ worker }) {
   };
 
   return (
-    <Section title={t('title')} action={hasReviews ? showAllAction : undefined}>
+    <Section
+      title={t('title')}
+      action={worker.ratingCount > LATEST_REVIEW_COUNT ? showAllAction : undefined}
+    >
       {hasReviews ? (
         <>
           <RatingSummary worker={worker} />

@@ -2,6 +2,8 @@ import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useLiveQuery, usePagedQuery } from '@podmoga/mobile/core/query/index.js';
 import { readReviewPage, subscribeToLatestReviews } from '../services/reviewService.js';
 
+export { LATEST_REVIEW_COUNT } from '../services/reviewService.js';
+
 /**
  * @param {string} workerId
  * @returns {import('@tanstack/react-query').UseQueryResult<import('@podmoga/domain').Review[]>}

@@ -20,7 +20,8 @@ import {
 /** @typedef {import('@podmoga/mobile/core/firebase/createFirebaseClient.js').FirebaseClient} FirebaseClient */
 /** @typedef {import('@podmoga/domain').Review} Review */
 
-const LATEST_REVIEW_COUNT = 3;
+/** The reviews that a profile shows. */
+export const LATEST_REVIEW_COUNT = 3;
 
 function buildVisibleReviewsQuery(firestore, workerId) {
   return query(
