@@ -7,8 +7,7 @@ import { TRANSLATIONS } from './index.js';
 
 const PLURAL_FORMS = { ru: ['few', 'many', 'one', 'other'], en: ['one', 'other'] };
 const PLURAL_SUFFIX = /_(one|few|many|other)$/;
-const KEY_GROUP_READ_WHOLE =
-  /^(auth\.legal\.\w+\.sections|common\.(budgetUnit|childAgeGroup))\.|^common\.action\.back$/;
+const KEY_GROUP_READ_WHOLE = /^(auth\.legal\.\w+\.sections|common\.(budgetUnit|childAgeGroup))\./;
 
 function listKeys(texts, prefix = '') {
   return Object.entries(texts).flatMap(([key, value]) =>

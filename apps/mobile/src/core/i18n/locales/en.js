@@ -4,7 +4,6 @@ export const en = {
   deletedUser: 'Deleted user',
   blockedUser: 'Blocked user',
   action: {
-    back: 'Back',
     continue: 'Continue',
     delete: 'Delete',
     done: 'Done',

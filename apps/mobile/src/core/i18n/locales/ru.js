@@ -4,7 +4,6 @@ export const ru = {
   deletedUser: 'Удалённый аккаунт',
   blockedUser: 'Заблокированный аккаунт',
   action: {
-    back: 'Назад',
     continue: 'Продолжить',
     delete: 'Удалить',
     done: 'Готово',
