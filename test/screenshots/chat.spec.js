@@ -147,7 +147,7 @@ test('an employer invites', async ({ factories, openApp, employer, worker, t }) 
   await captureScreen(page, 'interview-invitation');
 
   await submitButton.click();
-  await expect(page.getByText(t('errors:validation.required'))).toHaveCount(3);
+  await expect(page.getByText(t('ui:form.dateRequired'))).toBeVisible();
   await captureScreen(page, 'interview-invitation-errors');
 });
 
