@@ -1,4 +1,5 @@
 import { buildVacancy, buildWorkerProfile } from '@podmoga/dev-seed/builders.js';
+import { CITIES } from '@podmoga/domain';
 import { setUpBackend } from '@podmoga/test/support/backend.js';
 
 const { clock, db, readDocument, runJob } = setUpBackend();
@@ -28,6 +29,25 @@ async function readGuideRanges() {
   return Object.fromEntries(
     docs.map((guide) => [guide.id, [guide.get('lowAmount'), guide.get('highAmount')]]),
   );
+}
+
+async function readGuideCityIds() {
+  const { docs } = await db.collection('payGuides').get();
+  return docs.map((guide) => guide.get('cityId'));
+}
+
+/** Runs the job with a database that fails after the first batch. */
+async function runInterruptedJob() {
+  const firstBatch = db.batch();
+  const createBatch = jest.spyOn(db, 'batch').mockReturnValueOnce(firstBatch);
+  createBatch.mockImplementation(() => {
+    throw new Error('Deadline exceeded');
+  });
+  try {
+    await expect(runJob('updatePayGuides')).rejects.toThrow('Deadline exceeded');
+  } finally {
+    createBatch.mockRestore();
+  }
 }
 
 it('stores the quartiles of listings that span several pages', async () => {
@@ -87,4 +107,24 @@ it('deletes a guide whose listings are gone', async () => {
   await runJob('updatePayGuides');
 
   expect(await readGuideRanges()).toEqual({});
+});
+
+it('continues an interrupted run from the next city', async () => {
+  const cityIds = CITIES.slice(0, 2).map(({ id }) => id);
+  for (const cityId of cityIds) await storeProfiles(10, () => ({ cityId }));
+
+  await runInterruptedJob();
+  expect(await readGuideCityIds()).toEqual([cityIds[0]]);
+
+  await runInterruptedJob();
+  expect(await readGuideCityIds()).toEqual([...cityIds].sort());
+});
+
+it('also recomputes the cities before the cursor', async () => {
+  await db.doc('jobCursors/updatePayGuides').set({ lastCityId: CITIES[1].id });
+  await storeProfiles(10, () => ({ cityId: CITIES[0].id }));
+
+  await runJob('updatePayGuides');
+
+  expect(await readGuideCityIds()).toEqual([CITIES[0].id]);
 });

@@ -9,6 +9,7 @@ export const COLLECTION = {
   DEVICE_TOKENS: 'deviceTokens',
   IMAGES: 'images',
   INTERVIEWS: 'interviews',
+  JOB_CURSORS: 'jobCursors',
   LISTS: 'lists',
   MESSAGES: 'messages',
   MODERATION_CASES: 'moderationCases',
