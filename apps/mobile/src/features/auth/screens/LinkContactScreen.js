@@ -4,9 +4,11 @@ import { Banner, Screen, Text, useToast } from '@podmoga/mobile/core/components/
 import { Form, FormTextField } from '@podmoga/mobile/core/forms/index.js';
 import { useCloseScreen } from '@podmoga/mobile/core/hooks/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 import { AuthErrorBanner } from '../components/AuthErrorBanner.js';
 import { CodeConfirmation } from '../components/CodeConfirmation.js';
 import { RequestCodeButton } from '../components/RequestCodeButton.js';
@@ -51,9 +53,21 @@ function ContactStep({ kind, form, onRequested }) {
   );
 }
 
-function CodeStep({ codeRequest, onLinked, ...props }) {
+function CodeStep({ codeRequest, onLinked, onBack, ...props }) {
   const link = useLinkContact(codeRequest.contact, onLinked);
-  return <CodeConfirmation codeRequest={codeRequest} redemption={link} {...props} />;
+  // Both steps share one route, which Android's back button would otherwise close.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+  return (
+    <CodeConfirmation codeRequest={codeRequest} redemption={link} onBack={onBack} {...props} />
+  );
 }
 
 /**
