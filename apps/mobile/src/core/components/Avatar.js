@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../network/index.js';
 import { useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
@@ -29,19 +30,23 @@ function selectTint(tints, name) {
  */
 export function Avatar({ uri, name, size = 48, round = false, style }) {
   const { tints } = useTheme();
-  const [failedUri, setFailedUri] = useState(null);
+  const isOnline = useIsOnline();
+  // A failure holds only for this `uri` and connection state; a change of either loads again.
+  const attemptKey = `${isOnline}:${uri}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState(null);
   const initials = getInitials(name ?? '');
   const { background, foreground } = initials ? selectTint(tints, name) : tints.slate;
   const frame = { width: size, height: size, borderRadius: size * (round ? 0.5 : 0.2) };
 
   function renderContent() {
-    if (uri && uri !== failedUri) {
+    if (uri && attemptKey !== failedAttemptKey) {
       return (
         <Image
           source={{ uri }}
           recyclingKey={uri}
           accessibilityLabel=""
-          onError={() => setFailedUri(uri)}
+          onLoad={() => setFailedAttemptKey(null)}
+          onError={() => setFailedAttemptKey(attemptKey)}
           style={StyleSheet.absoluteFill}
         />
       );

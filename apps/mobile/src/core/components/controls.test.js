@@ -1,5 +1,7 @@
 import { renderWithUiProviders } from '@podmoga/mobile/testing/renderWithUiProviders.js';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import {
   Avatar,
@@ -84,4 +86,30 @@ test.each([
 ])('Avatar without a photo shows the initials of %s', (name, expectedInitials) => {
   renderWithUiProviders(<Avatar name={name} />);
   expect(screen.getByText(expectedInitials, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+describe('Avatar whose photo failed to load', () => {
+  const queryImage = () => screen.UNSAFE_queryByType(Image);
+
+  beforeEach(() => {
+    onlineManager.setOnline(false);
+    renderWithUiProviders(<Avatar uri="https://images.test/1" name="Мария" />);
+    act(() => queryImage().props.onError());
+  });
+
+  afterEach(() => act(() => onlineManager.setOnline(true)));
+
+  test('shows the initials', () => {
+    expect(screen.getByText('М', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('loads it again when the network returns', () => {
+    act(() => onlineManager.setOnline(true));
+    expect(queryImage().props.source).toEqual({ uri: 'https://images.test/1' });
+  });
+
+  test('loads another uri', () => {
+    screen.rerender(<Avatar uri="https://images.test/2" name="Мария" />);
+    expect(queryImage().props.source).toEqual({ uri: 'https://images.test/2' });
+  });
 });
