@@ -21,7 +21,7 @@ export function OfflineBanner({ message, style }) {
     <Row role="status" justify="center" style={[styles.strip, style]}>
       <Icon name="cloud-offline-outline" size={18} tone="warning" />
       <Text variant="secondary" tone="warning">
-        {message ?? t('offline.title')}
+        {message ?? t('offline.banner')}
       </Text>
     </Row>
   );

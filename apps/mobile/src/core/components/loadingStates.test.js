@@ -62,7 +62,7 @@ describe('QueryBoundary', () => {
   test('says that the device is offline, then loads on reconnect', async () => {
     onlineManager.setOnline(false);
     renderWithUiProviders(<Detail loadTitle={async () => 'Няня'} />);
-    expect(screen.getByText('Нет соединения')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Данные ещё не загружены' })).toBeOnTheScreen();
 
     act(() => onlineManager.setOnline(true));
     expect(await screen.findByText('Няня')).toBeOnTheScreen();

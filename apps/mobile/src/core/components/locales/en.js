@@ -14,7 +14,8 @@ export const en = {
   },
   loadError: { title: 'Could not load this' },
   offline: {
-    title: 'No connection',
+    banner: 'No connection',
+    title: 'Not loaded yet',
     message: 'Check your internet. This will load as soon as you are back online.',
   },
   unavailable: {

@@ -41,7 +41,7 @@ function CertificateForm({ certificate, onSaved }) {
       />
       {save.isError && <Banner tone="error" message={getErrorMessage(t, save.error)} />}
       {!isOnline && (
-        <Banner tone="warning" icon="cloud-offline-outline" message={t('ui:offline.title')} />
+        <Banner tone="warning" icon="cloud-offline-outline" message={t('ui:offline.banner')} />
       )}
       <Button
         label={t('common:action.save')}
