@@ -256,6 +256,25 @@ it('keeps the open reports of a review that outlives its author', async () => {
   }
 });
 
+it.each([
+  ['worker', 0],
+  ['author', 1],
+])(
+  'for a reported reply, deleting the review’s %s leaves %i cases',
+  async (party, expectedCount) => {
+    const [author, worker] = await Promise.all([createEmployer(), createWorker()]);
+    const review = await backend.createReview(author, worker, { reply: 'Неправда' });
+    const report = { targetType: 'reply', targetId: review.id, reason: 'abuse' };
+    await callFunction('createReport', report, author);
+
+    await deleteAccount({ author, worker }[party]);
+
+    for (const collectionName of ['moderationCases', 'reports']) {
+      expect((await db.collection(collectionName).get()).size).toBe(expectedCount);
+    }
+  },
+);
+
 it('removes what a call in flight wrote after the erasure', async () => {
   const worker = await createWorker();
   await deleteAccount(worker);

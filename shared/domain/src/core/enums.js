@@ -128,6 +128,7 @@ export const REPORT_TARGET_TYPE = {
   PROFILE: 'profile',
   VACANCY: 'vacancy',
   REVIEW: 'review',
+  REPLY: 'reply',
   MESSAGE: 'message',
 };
 

@@ -31,7 +31,7 @@ import { DAY_MS, REPORT_TARGET_TYPE } from '../core/index.js';
  * @property {string} targetId
  * @property {string | null} conversationId
  * @property {string} targetOwnerId
- * @property {string | null} subjectId The worker whom a reported review is about.
+ * @property {string | null} subjectId The worker whom a review is about, or the author whom a reply answers.
  * @property {string} excerpt
  * @property {string} snapshotHash Of the latest report.
  * @property {boolean} canHide False for a person who has no worker profile.
@@ -80,6 +80,7 @@ export const REPORT_REASONS_BY_TARGET_TYPE = {
   [REPORT_TARGET_TYPE.PROFILE]: [FRAUD, FALSE_INFORMATION, ABUSE, AGENCY, SPAM, OTHER],
   [REPORT_TARGET_TYPE.VACANCY]: [FRAUD, DISCRIMINATION, ABUSE, AGENCY, SPAM, OTHER],
   [REPORT_TARGET_TYPE.REVIEW]: [FALSE_INFORMATION, ABUSE, PERSONAL_DATA, SPAM, OTHER],
+  [REPORT_TARGET_TYPE.REPLY]: [ABUSE, PERSONAL_DATA, FALSE_INFORMATION, SPAM, OTHER],
   [REPORT_TARGET_TYPE.MESSAGE]: [FRAUD, ABUSE, DISCRIMINATION, SPAM, OTHER],
 };
 

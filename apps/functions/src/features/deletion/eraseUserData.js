@@ -19,8 +19,6 @@ const OWNER_FIELDS = [
   [COLLECTION.INTERVIEWS, 'employerId'],
   [COLLECTION.INTERVIEWS, 'workerId'],
   [COLLECTION.REVIEWS, 'workerId'],
-  [COLLECTION.MODERATION_CASES, 'subjectId'],
-  [COLLECTION.REPORTS, 'subjectId'],
   [COLLECTION.RATE_LIMITS, 'subjectId'],
 ];
 
@@ -59,6 +57,9 @@ export async function eraseUserData(context, userId) {
   for (const collectionName of [COLLECTION.MODERATION_CASES, COLLECTION.REPORTS]) {
     const ownTargets = db.collection(collectionName).where('targetOwnerId', '==', userId);
     await deleteMatches(ownTargets.where('targetType', 'in', ERASED_TARGET_TYPES));
+    // Reviews of the user are deleted above; a reply to the user's own review stays with it.
+    const subjectTargets = db.collection(collectionName).where('subjectId', '==', userId);
+    await deleteMatches(subjectTargets.where('targetType', '==', REPORT_TARGET_TYPE.REVIEW));
   }
   for (const collection of await db.collection(COLLECTION.USERS).doc(userId).listCollections()) {
     await deleteMatches(collection);

@@ -63,6 +63,14 @@ function describeReview({ content: review }) {
   return { ownerId: authorId, subjectId: workerId, snapshot: { text, rating, reply } };
 }
 
+/** The author of a hidden review still sees its reply. */
+function describeReply({ content: review, reporterId }) {
+  if (!review?.reply || review.replyHiddenReasons?.length > 0) return null;
+  const { authorId, workerId, reply, hidden } = review;
+  const isVisible = !hidden || authorId === reporterId;
+  return isVisible ? { ownerId: workerId, subjectId: authorId, snapshot: { text: reply } } : null;
+}
+
 async function describeMessage({ readPath, content: message, conversationId, reporterId }) {
   if (!message || message.hidden) return null;
   const conversation = await readPath(`${COLLECTION.CONVERSATIONS}/${conversationId}`);
@@ -75,6 +83,7 @@ const DESCRIBE_BY_TARGET_TYPE = {
   [REPORT_TARGET_TYPE.PROFILE]: describeProfile,
   [REPORT_TARGET_TYPE.VACANCY]: describeVacancy,
   [REPORT_TARGET_TYPE.REVIEW]: describeReview,
+  [REPORT_TARGET_TYPE.REPLY]: describeReply,
   [REPORT_TARGET_TYPE.MESSAGE]: describeMessage,
 };
 

@@ -1,23 +1,43 @@
 import { createHash } from 'node:crypto';
-import { COLLECTION, NOTIFICATION_KIND, REPORT_TARGET_TYPE, ROLE } from '@podmoga/domain';
+import {
+  buildHiddenFields,
+  COLLECTION,
+  NOTIFICATION_KIND,
+  REPORT_TARGET_TYPE,
+  ROLE,
+} from '@podmoga/domain';
 import { notifyUser } from '../notifications/notifyUser.js';
 
 /** @typedef {{targetType: string, targetId: string, conversationId?: string | null}} Target */
 
-const { PROFILE, VACANCY, REVIEW, MESSAGE } = REPORT_TARGET_TYPE;
+const { PROFILE, VACANCY, REVIEW, REPLY, MESSAGE } = REPORT_TARGET_TYPE;
 
 /**
  * @param {Target} target
- * @returns {string} The path of the document that holds the target's `hidden` field.
+ * @returns {string} The path of the document that holds the target.
  */
 export function getTargetPath({ targetType, targetId, conversationId }) {
   const collectionPath = {
     [PROFILE]: COLLECTION.WORKER_PROFILES,
     [VACANCY]: COLLECTION.VACANCIES,
     [REVIEW]: COLLECTION.REVIEWS,
+    [REPLY]: COLLECTION.REVIEWS,
     [MESSAGE]: `${COLLECTION.CONVERSATIONS}/${conversationId}/${COLLECTION.MESSAGES}`,
   }[targetType];
   return `${collectionPath}/${targetId}`;
+}
+
+/**
+ * A reply shares the document of its review, so it has a field of its own.
+ * @param {Target} target
+ * @param {object} content The document at `getTargetPath(target)`.
+ * @param {Record<string, boolean>} changes Whether each given `HIDDEN_REASON` applies.
+ * @returns {object} The fields to update in that document.
+ */
+export function buildVisibilityUpdate({ targetType }, content, changes) {
+  if (targetType !== REPLY) return buildHiddenFields(content.hiddenReasons, changes);
+  const { hiddenReasons } = buildHiddenFields(content.replyHiddenReasons ?? [], changes);
+  return { replyHiddenReasons: hiddenReasons };
 }
 
 /**
@@ -33,7 +53,7 @@ export function calculateHash(value) {
  * @returns {string} The id of the one case that groups the target's reports.
  */
 export function getCaseId(target) {
-  return calculateHash(getTargetPath(target));
+  return calculateHash([target.targetType, getTargetPath(target)]);
 }
 
 function getOwnerScreen({ targetType, targetId, conversationId, subjectId }) {
@@ -41,6 +61,7 @@ function getOwnerScreen({ targetType, targetId, conversationId, subjectId }) {
     [PROFILE]: { role: ROLE.WORKER, screen: 'WorkerProfile', params: { workerId: targetId } },
     [VACANCY]: { role: ROLE.EMPLOYER, screen: 'VacancyDetail', params: { vacancyId: targetId } },
     [REVIEW]: { role: ROLE.EMPLOYER, screen: 'ReviewEditor', params: { workerId: subjectId } },
+    [REPLY]: { role: ROLE.WORKER, screen: 'MyReviews' },
     [MESSAGE]: { role: null, screen: 'ChatThread', params: { conversationId } },
   }[targetType];
 }

@@ -1,6 +1,5 @@
 import {
   AUDIT_ACTION,
-  buildHiddenFields,
   COLLECTION,
   DomainError,
   ERROR_CODE,
@@ -13,7 +12,7 @@ import {
 } from '@podmoga/domain';
 import { defineCallable } from '@podmoga/functions/core/definitions.js';
 import { readDocument } from '@podmoga/functions/core/documents.js';
-import { getTargetPath, notifyContentHidden } from './reportTargets.js';
+import { buildVisibilityUpdate, getTargetPath, notifyContentHidden } from './reportTargets.js';
 import { writeAuditEntry } from './writeAuditEntry.js';
 
 function assertDecidable(moderationCase, { version, decision }, moderatorId) {
@@ -67,7 +66,7 @@ async function storeDecision(context, transaction, input, moderatorId) {
   if (!content.exists) return null;
 
   const changes = { [HIDDEN_REASON.REPORTS]: false, [HIDDEN_REASON.MODERATOR]: shouldHide };
-  transaction.update(content.ref, buildHiddenFields(content.get('hiddenReasons'), changes));
+  transaction.update(content.ref, buildVisibilityUpdate(moderationCase, content.data(), changes));
   return shouldHide ? { ...moderationCase, ...decisionFields } : null;
 }
 

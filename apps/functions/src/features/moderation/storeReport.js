@@ -1,6 +1,5 @@
 import {
   AUDIT_ACTION,
-  buildHiddenFields,
   COLLECTION,
   DomainError,
   ERROR_CODE,
@@ -12,7 +11,7 @@ import {
 import { isAccountActive } from '@podmoga/functions/core/contactPermission.js';
 import { checkRateLimit } from '@podmoga/functions/core/rateLimits.js';
 import { readReportedContent } from './readReportedContent.js';
-import { calculateHash, getCaseId, getTargetPath } from './reportTargets.js';
+import { buildVisibilityUpdate, calculateHash, getCaseId, getTargetPath } from './reportTargets.js';
 import { writeAuditEntry } from './writeAuditEntry.js';
 
 const EXCERPT_LENGTH = 140;
@@ -66,11 +65,11 @@ async function hasEnoughReporters(db, transaction, openCase) {
   return shouldAutoHide({ ...openCase, reporterIds });
 }
 
-function autoHideContent(context, transaction, moderationCase, { hiddenReasons }) {
+function autoHideContent(context, transaction, moderationCase, content) {
   const targetPath = getTargetPath(moderationCase);
   transaction.update(
     context.db.doc(targetPath),
-    buildHiddenFields(hiddenReasons, { [HIDDEN_REASON.REPORTS]: true }),
+    buildVisibilityUpdate(moderationCase, content, { [HIDDEN_REASON.REPORTS]: true }),
   );
   writeAuditEntry(context, transaction, {
     action: AUDIT_ACTION.AUTO_HIDE_CONTENT,

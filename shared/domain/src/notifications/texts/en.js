@@ -44,6 +44,7 @@ const builders = {
       profile: 'Your profile is hidden',
       vacancy: 'Your vacancy is hidden',
       review: 'Your review is hidden',
+      reply: 'Your reply to a review is hidden',
       message: 'Your message is hidden',
     }[targetType],
     'Open it to see why.',

@@ -19,6 +19,7 @@ const ICON_BY_TARGET_TYPE = {
   [REPORT_TARGET_TYPE.PROFILE]: 'person',
   [REPORT_TARGET_TYPE.VACANCY]: 'briefcase',
   [REPORT_TARGET_TYPE.REVIEW]: 'star',
+  [REPORT_TARGET_TYPE.REPLY]: 'arrow-undo',
   [REPORT_TARGET_TYPE.MESSAGE]: 'chatbubble',
 };
 

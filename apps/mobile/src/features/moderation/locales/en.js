@@ -8,7 +8,13 @@ export const en = {
     moderatorMessage: 'This breaks the rules of the service, so only you can see it.',
     contactSupport: 'Contact support',
   },
-  target: { profile: 'Profile', vacancy: 'Vacancy', review: 'Review', message: 'Message' },
+  target: {
+    profile: 'Profile',
+    vacancy: 'Vacancy',
+    review: 'Review',
+    reply: 'Reply to a review',
+    message: 'Message',
+  },
   reason: {
     fraud: 'Fraud',
     abuse: 'Insults or threats',
@@ -24,6 +30,7 @@ export const en = {
       profile: 'Profile report',
       vacancy: 'Vacancy report',
       review: 'Review report',
+      reply: 'Reply report',
       message: 'Message report',
     },
     question: 'What is wrong?',

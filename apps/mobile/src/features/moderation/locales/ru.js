@@ -8,7 +8,13 @@ export const ru = {
     moderatorMessage: 'Публикация нарушает правила сервиса, поэтому её видите только вы.',
     contactSupport: 'Написать в поддержку',
   },
-  target: { profile: 'Профиль', vacancy: 'Вакансия', review: 'Отзыв', message: 'Сообщение' },
+  target: {
+    profile: 'Профиль',
+    vacancy: 'Вакансия',
+    review: 'Отзыв',
+    reply: 'Ответ на отзыв',
+    message: 'Сообщение',
+  },
   reason: {
     fraud: 'Мошенничество',
     abuse: 'Оскорбления или угрозы',
@@ -24,6 +30,7 @@ export const ru = {
       profile: 'Жалоба на профиль',
       vacancy: 'Жалоба на вакансию',
       review: 'Жалоба на отзыв',
+      reply: 'Жалоба на ответ',
       message: 'Жалоба на сообщение',
     },
     question: 'Что не так?',

@@ -2,7 +2,6 @@ import { REPORT_TARGET_TYPE } from '@podmoga/domain';
 import {
   Card,
   Column,
-  IconButton,
   Row,
   Skeleton,
   Stars,
@@ -17,9 +16,9 @@ import {
   useSession,
 } from '@podmoga/mobile/core/session/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ReportButton } from './ReportButton.js';
 import { ReviewReply } from './ReviewReply.js';
 
 function ReviewHeading({ review }) {
@@ -57,33 +56,23 @@ function ReviewMarks({ review: { wasHired, hadInterview } }) {
   );
 }
 
-function ReportButton({ reviewId }) {
-  const { t } = useTranslation('reviews');
-  const navigation = useNavigation();
-  const target = { targetType: REPORT_TARGET_TYPE.REVIEW, targetId: reviewId };
-  return (
-    <IconButton
-      icon="flag-outline"
-      tone="secondary"
-      label={t('card.report')}
-      onPress={() => navigation.navigate('CreateReport', target)}
-    />
-  );
-}
-
 /**
  * A review with its marks and the worker's reply. Anyone but the author can report it.
  * @param {{review: import('@podmoga/domain').Review, footer?: import('react').ReactNode}} props
  * @returns {import('react').ReactNode}
  */
 export function ReviewCard({ review, footer }) {
+  const { t } = useTranslation('reviews');
   const { userId } = useSession();
+  const reportButton = (
+    <ReportButton
+      targetType={REPORT_TARGET_TYPE.REVIEW}
+      reviewId={review.id}
+      label={t('card.report')}
+    />
+  );
   return (
-    <Card
-      role="article"
-      corner={review.authorId !== userId && <ReportButton reviewId={review.id} />}
-      footer={footer}
-    >
+    <Card role="article" corner={review.authorId !== userId && reportButton} footer={footer}>
       <ReviewHeading review={review} />
       <ReviewMarks review={review} />
       <Text>{review.text}</Text>

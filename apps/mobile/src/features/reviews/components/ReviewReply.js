@@ -1,26 +1,44 @@
-import { Column, Text } from '@podmoga/mobile/core/components/index.js';
+import { REPORT_TARGET_TYPE } from '@podmoga/domain';
+import { Column, Row, Text } from '@podmoga/mobile/core/components/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
+import { HiddenBanner } from '@podmoga/mobile/features/moderation/components/HiddenBanner.js';
 import { useTranslation } from 'react-i18next';
 
+import { ReportButton } from './ReportButton.js';
+
 /**
- * The worker's reply to `review`; nothing when there is none.
+ * The worker's reply to `review`, which anyone else can report. A hidden reply is shown only to
+ * the worker, with the reason.
  * @param {{review: import('@podmoga/domain').Review}} props
  * @returns {import('react').ReactNode}
  */
-export function ReviewReply({ review: { reply, workerId } }) {
+export function ReviewReply({ review: { id, reply, replyHiddenReasons = [], workerId } }) {
   const { t } = useTranslation('reviews');
-  const { userId } = useSession();
+  const isOwn = useSession().userId === workerId;
   const styles = useStyles();
-  if (reply === null) return null;
+  if (reply === null || (replyHiddenReasons.length > 0 && !isOwn)) return null;
   return (
-    <Column gap="none" style={styles.reply}>
-      <Text variant="label">{workerId === userId ? t('card.ownReply') : t('card.reply')}</Text>
-      <Text variant="secondary">{reply}</Text>
+    <Column>
+      <Row gap="none" align="flex-start" style={styles.reply}>
+        <Column flex gap="none" style={styles.text}>
+          <Text variant="label">{isOwn ? t('card.ownReply') : t('card.reply')}</Text>
+          <Text variant="secondary">{reply}</Text>
+        </Column>
+        {!isOwn && (
+          <ReportButton
+            targetType={REPORT_TARGET_TYPE.REPLY}
+            reviewId={id}
+            label={t('card.reportReply')}
+          />
+        )}
+      </Row>
+      <HiddenBanner hiddenReasons={replyHiddenReasons} />
     </Column>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  reply: { padding: spacing.md, borderRadius: radius.sm, backgroundColor: colors.input },
+  reply: { borderRadius: radius.sm, backgroundColor: colors.input },
+  text: { padding: spacing.md },
 }));

@@ -12,6 +12,7 @@ export const en = {
     reply: 'Worker’s reply',
     ownReply: 'Your reply',
     report: 'Report this review',
+    reportReply: 'Report this reply',
   },
   action: { create: 'Write a review', edit: 'Edit my review', view: 'My review' },
   empty: {

@@ -14,6 +14,7 @@ export const ru = {
     reply: 'Ответ помощника',
     ownReply: 'Ваш ответ',
     report: 'Пожаловаться на отзыв',
+    reportReply: 'Пожаловаться на ответ',
   },
   action: { create: 'Оставить отзыв', edit: 'Изменить мой отзыв', view: 'Мой отзыв' },
   empty: {

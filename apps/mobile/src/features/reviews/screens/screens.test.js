@@ -59,9 +59,36 @@ describe('WorkerReviewsScreen', () => {
     const expectedParams = { targetType: 'review', targetId: 'review1' };
     expect(onNavigate).toHaveBeenCalledWith('CreateReport', expectedParams);
   });
+
+  it("lets the review's author report its reply", async () => {
+    const review = buildReview({ authorId: 'user1', reply: 'Неправда' });
+    const { onNavigate } = await renderList(WorkerReviewsScreen, review);
+
+    await userEvent.press(queryButton('Пожаловаться на ответ'));
+
+    const expectedParams = { targetType: 'reply', targetId: 'review1' };
+    expect(onNavigate).toHaveBeenCalledWith('CreateReport', expectedParams);
+  });
+
+  it('shows a review without its hidden reply', async () => {
+    const review = buildReview({ reply: 'Неправда', replyHiddenReasons: ['reports'] });
+    await renderList(WorkerReviewsScreen, review);
+
+    expect(screen.getByText(review.text)).toBeOnTheScreen();
+    expect(screen.queryByText('Неправда')).toBeNull();
+  });
 });
 
 describe('MyReviewsScreen', () => {
+  it('shows the worker their hidden reply with the reason', async () => {
+    const reply = { reply: 'Неправда', replyAt: Date.now(), replyHiddenReasons: ['moderator'] };
+    await renderList(MyReviewsScreen, buildReview({ workerId: 'user1', ...reply }));
+
+    expect(screen.getByText('Неправда')).toBeOnTheScreen();
+    expect(screen.getByText(/Скрыто модератором/)).toBeOnTheScreen();
+    expect(queryButton('Пожаловаться на ответ')).toBeNull();
+  });
+
   it.each([
     [6, true],
     [8, false],
