@@ -174,3 +174,19 @@ test('all reviews load page by page', async ({ factories, openApp, employer }) =
     await expect(getReview(page, 'Номер 22.')).toBeVisible({ timeout: 1000 });
   }).toPass();
 });
+
+test("a review's author opens the report form of its reply", async ({
+  factories,
+  openApp,
+  employer,
+}) => {
+  const worker = await createReviewedWorker(factories, [
+    { author: employer, rating: 2, text: REVIEW_TEXT, reply: 'Неправда', replyAt: new Date() },
+  ]);
+  const page = await openApp({ user: employer });
+  await openWorkerProfile(page, worker);
+
+  await getButton(page, 'Пожаловаться на ответ').click();
+
+  await expect(page.getByRole('heading', { name: 'Жалоба на ответ' })).toBeVisible();
+});
