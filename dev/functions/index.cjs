@@ -1,2 +1,6 @@
 // CommonJS, because the emulator finds functions by export name and these are built at run time.
-module.exports = require('./createDevFunctions.js').createDevFunctions();
+const { closeRuntimeConnections } = require('./closeRuntimeConnections.js');
+const { createDevFunctions } = require('./createDevFunctions.js');
+
+closeRuntimeConnections();
+module.exports = createDevFunctions();
