@@ -12,6 +12,11 @@ function removeFailure(query) {
   return { ...query, state };
 }
 
+/** The app can be killed between a change and its storing, so a restored copy is never fresh. */
+function markStale(query) {
+  return { ...query, state: { ...query.state, isInvalidated: true } };
+}
+
 function selectNewestQueries(queries) {
   let remainingLength = MAX_CACHE_LENGTH;
   return [...queries]
@@ -25,7 +30,7 @@ function selectNewestQueries(queries) {
 }
 
 function trimCache(cache) {
-  const queries = selectNewestQueries(cache.clientState.queries.map(removeFailure));
+  const queries = selectNewestQueries(cache.clientState.queries.map(removeFailure).map(markStale));
   return { ...cache, clientState: { ...cache.clientState, queries } };
 }
 

@@ -52,6 +52,14 @@ it('keeps the data of a query whose refetch failed', async () => {
   expect(state).toMatchObject({ data: 1, status: 'success', error: null });
 });
 
+it('restores a query as stale however recently it was read', async () => {
+  const queryClient = createClientWith([]);
+  queryClient.setQueryData(['stored'], 'old');
+  const options = { queryKey: ['stored'], queryFn: () => 'current', staleTime: 30_000 };
+
+  expect(await (await restart(queryClient)).fetchQuery(options)).toBe('current');
+});
+
 it('drops the oldest queries above the size limit', async () => {
   const entries = [1, 2, 3].map((id) => [['stored', id], 'я'.repeat(400_000)]);
 

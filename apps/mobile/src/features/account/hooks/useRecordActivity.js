@@ -3,7 +3,7 @@ import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useQuery } from '@tanstack/react-query';
 import { recordActivity } from '../services/accountService.js';
 
-/** Reports activity on launch and on a return to the app, at most once an hour. */
+/** Reports activity on launch, and on a return to the app after an hour or more. */
 export function useRecordActivity() {
   const firebase = useFirebase();
   // A query, because react-query already reruns one on focus and on reconnect.
@@ -11,6 +11,5 @@ export function useRecordActivity() {
     queryKey: ['activity'],
     queryFn: () => recordActivity(firebase),
     staleTime: HOUR_MS,
-    meta: { persist: true },
   });
 }
