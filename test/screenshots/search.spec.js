@@ -50,7 +50,7 @@ test('worker search and its sheets', async ({ openApp, setOffline, t }) => {
   await expect(page.getByRole('progressbar')).toBeHidden();
 
   await setOffline(page, true);
-  await expect(page.getByText(t('ui:offline.title'))).toBeVisible();
+  await expect(page.getByText(t('ui:offline.banner'))).toBeVisible();
   await captureScreen(page, 'search-offline');
   await getButton(page, t('search:filter.reset')).click();
   await getButton(page, t('common:categoryPlural.cook')).click();

@@ -51,7 +51,7 @@ for (const [name, user, screen, params] of SCREENS) {
     await captureScreen(page, `state-${name}-error`);
 
     await setOffline(page, true);
-    const notices = page.getByText(t('ui:offline.title')).filter({ visible: true });
+    const notices = page.getByText(t('ui:offline.banner')).filter({ visible: true });
     await expect(notices.first()).toBeVisible();
     await captureScreen(page, `state-${name}-offline`);
   });
