@@ -35,6 +35,7 @@ function createPhoneProject(platform) {
     modulePathIgnorePatterns: GENERATED_PATHS,
     resolver: `${SUPPORT_DIRECTORY}/phoneResolver.cjs`,
     setupFiles: [`${SUPPORT_DIRECTORY}/setupPhone.js`],
+    setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/configureTestingLibrary.js`],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${COMPILED_PHONE_PACKAGES.join('|')})`,

@@ -1,11 +1,6 @@
 import { DomainError, ERROR_CODE } from '@podmoga/domain';
 import { renderScreen } from '@podmoga/mobile/testing/index.js';
-import {
-  fireEventAsync,
-  screen,
-  waitFor,
-  waitForElementToBeRemoved,
-} from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
 
 import { VerificationScreen } from './VerificationScreen.js';
@@ -57,7 +52,7 @@ async function takePhoto(title) {
   await pressButton(new RegExp(`^${title}:`));
   await pressButton('Сделать снимок');
   await pressButton('Готово');
-  await waitForElementToBeRemoved(() => screen.queryByText('Готово'), { timeout: 5000 });
+  await waitFor(() => expect(screen.queryByText('Готово')).not.toBeOnTheScreen());
 }
 
 async function fillPassportForm() {
