@@ -80,6 +80,7 @@ export function PagedList({
   return (
     <FlatList
       data={items}
+      scrollEnabled={!query.isLoading}
       keyExtractor={getItemId}
       onEndReached={loadNextPage}
       onEndReachedThreshold={0.5}
