@@ -78,3 +78,30 @@ it.each([
 
   expect(await readReview()).toMatchObject({ ...VISIBLE, replyHiddenReasons });
 });
+
+it("removes a hidden reply's text from the public document", async () => {
+  await autoHideReply();
+
+  expect(JSON.stringify(await readReview())).not.toContain('Неправда');
+});
+
+it('brings the text back when a reply is restored after a decision to hide it', async () => {
+  await autoHideReply();
+  await decideCase('hide');
+
+  await decideCase('restore');
+
+  expect((await readReview()).reply).toBe('Неправда');
+});
+
+it('refuses an edit of a hidden reply', async () => {
+  await autoHideReply();
+
+  const call = backend.callFunction(
+    'updateReviewReply',
+    { reviewId: review.id, text: 'Снова' },
+    worker,
+  );
+
+  await expect(call).rejects.toMatchObject({ details: { code: 'content_hidden' } });
+});

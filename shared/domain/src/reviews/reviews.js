@@ -12,7 +12,7 @@ import { RATINGS } from './ratingSummary.js';
  * @property {number} createdAt
  * @property {string | null} reply
  * @property {number | null} replyAt The time of the first version of `reply`.
- * @property {string[]} [replyHiddenReasons] Absent until moderation first changes the reply.
+ * @property {string[]} [replyHiddenReasons] Absent until moderation first changes the reply. While it has any, `reply` is empty.
  * @property {boolean} hadInterview
  * @property {boolean} wasHired
  * @property {boolean} hidden

@@ -1,11 +1,5 @@
 import { createHash } from 'node:crypto';
-import {
-  buildHiddenFields,
-  COLLECTION,
-  NOTIFICATION_KIND,
-  REPORT_TARGET_TYPE,
-  ROLE,
-} from '@podmoga/domain';
+import { COLLECTION, NOTIFICATION_KIND, REPORT_TARGET_TYPE, ROLE } from '@podmoga/domain';
 import { notifyUser } from '../notifications/notifyUser.js';
 
 /** @typedef {{targetType: string, targetId: string, conversationId?: string | null}} Target */
@@ -25,19 +19,6 @@ export function getTargetPath({ targetType, targetId, conversationId }) {
     [MESSAGE]: `${COLLECTION.CONVERSATIONS}/${conversationId}/${COLLECTION.MESSAGES}`,
   }[targetType];
   return `${collectionPath}/${targetId}`;
-}
-
-/**
- * A reply shares the document of its review, so it has a field of its own.
- * @param {Target} target
- * @param {object} content The document at `getTargetPath(target)`.
- * @param {Record<string, boolean>} changes Whether each given `HIDDEN_REASON` applies.
- * @returns {object} The fields to update in that document.
- */
-export function buildVisibilityUpdate({ targetType }, content, changes) {
-  if (targetType !== REPLY) return buildHiddenFields(content.hiddenReasons, changes);
-  const { hiddenReasons } = buildHiddenFields(content.replyHiddenReasons ?? [], changes);
-  return { replyHiddenReasons: hiddenReasons };
 }
 
 /**

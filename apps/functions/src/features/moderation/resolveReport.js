@@ -12,7 +12,8 @@ import {
 } from '@podmoga/domain';
 import { defineCallable } from '@podmoga/functions/core/definitions.js';
 import { readDocument } from '@podmoga/functions/core/documents.js';
-import { buildVisibilityUpdate, getTargetPath, notifyContentHidden } from './reportTargets.js';
+import { changeVisibility } from './changeVisibility.js';
+import { getTargetPath, notifyContentHidden } from './reportTargets.js';
 import { writeAuditEntry } from './writeAuditEntry.js';
 
 function assertDecidable(moderationCase, { version, decision }, moderatorId) {
@@ -54,6 +55,14 @@ async function storeDecision(context, transaction, input, moderatorId) {
   );
 
   const shouldHide = input.decision === REPORT_DECISION.HIDE;
+  if (content.exists) {
+    const changes = { [HIDDEN_REASON.REPORTS]: false, [HIDDEN_REASON.MODERATOR]: shouldHide };
+    await changeVisibility(db, transaction, {
+      target: moderationCase,
+      content: content.data(),
+      changes,
+    });
+  }
   const decisionFields = buildDecisionFields(moderationCase, input.decision, clock.now());
   transaction.update(caseReference, decisionFields);
   openReports.forEach(({ ref }) => transaction.update(ref, { status: REPORT_STATUS.RESOLVED }));
@@ -63,11 +72,7 @@ async function storeDecision(context, transaction, input, moderatorId) {
     targetUserId: moderationCase.targetOwnerId,
     targetPath: content.ref.path,
   });
-  if (!content.exists) return null;
-
-  const changes = { [HIDDEN_REASON.REPORTS]: false, [HIDDEN_REASON.MODERATOR]: shouldHide };
-  transaction.update(content.ref, buildVisibilityUpdate(moderationCase, content.data(), changes));
-  return shouldHide ? { ...moderationCase, ...decisionFields } : null;
+  return shouldHide && content.exists ? { ...moderationCase, ...decisionFields } : null;
 }
 
 /** Resolves every open report of a case by hiding or restoring its target, or reverses a decision. */

@@ -10,8 +10,9 @@ import {
 } from '@podmoga/domain';
 import { isAccountActive } from '@podmoga/functions/core/contactPermission.js';
 import { checkRateLimit } from '@podmoga/functions/core/rateLimits.js';
+import { changeVisibility } from './changeVisibility.js';
 import { readReportedContent } from './readReportedContent.js';
-import { buildVisibilityUpdate, calculateHash, getCaseId, getTargetPath } from './reportTargets.js';
+import { calculateHash, getCaseId, getTargetPath } from './reportTargets.js';
 import { writeAuditEntry } from './writeAuditEntry.js';
 
 const EXCERPT_LENGTH = 140;
@@ -65,12 +66,10 @@ async function hasEnoughReporters(db, transaction, openCase) {
   return shouldAutoHide({ ...openCase, reporterIds });
 }
 
-function autoHideContent(context, transaction, moderationCase, content) {
+async function autoHideContent(context, transaction, moderationCase, content) {
   const targetPath = getTargetPath(moderationCase);
-  transaction.update(
-    context.db.doc(targetPath),
-    buildVisibilityUpdate(moderationCase, content, { [HIDDEN_REASON.REPORTS]: true }),
-  );
+  const changes = { [HIDDEN_REASON.REPORTS]: true };
+  await changeVisibility(context.db, transaction, { target: moderationCase, content, changes });
   writeAuditEntry(context, transaction, {
     action: AUDIT_ACTION.AUTO_HIDE_CONTENT,
     moderatorId: null,
@@ -121,7 +120,7 @@ async function writeReport(context, transaction, { reason, comment, ...target },
     ...(shouldHide && { hiddenReason: HIDDEN_REASON.REPORTS }),
   });
   if (!shouldHide) return null;
-  autoHideContent(context, transaction, openCase, content);
+  await autoHideContent(context, transaction, openCase, content);
   return openCase;
 }
 

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { ReportButton } from './ReportButton.js';
 
 /**
- * The worker's reply to `review`, which anyone else can report. A hidden reply is shown only to
- * the worker, with the reason.
+ * The worker's reply to `review`, which anyone else can report. In place of a hidden reply, the
+ * worker sees the reason.
  * @param {{review: import('@podmoga/domain').Review}} props
  * @returns {import('react').ReactNode}
  */
@@ -17,24 +17,29 @@ export function ReviewReply({ review: { id, reply, replyHiddenReasons = [], work
   const { t } = useTranslation('reviews');
   const isOwn = useSession().userId === workerId;
   const styles = useStyles();
-  if (reply === null || (replyHiddenReasons.length > 0 && !isOwn)) return null;
+  if (replyHiddenReasons.length > 0 && isOwn) {
+    return (
+      <Column gap="xs">
+        <Text variant="label">{t('card.ownReply')}</Text>
+        <HiddenBanner hiddenReasons={replyHiddenReasons} />
+      </Column>
+    );
+  }
+  if (!reply) return null;
   return (
-    <Column>
-      <Row gap="none" align="flex-start" style={styles.reply}>
-        <Column flex gap="none" style={styles.text}>
-          <Text variant="label">{isOwn ? t('card.ownReply') : t('card.reply')}</Text>
-          <Text variant="secondary">{reply}</Text>
-        </Column>
-        {!isOwn && (
-          <ReportButton
-            targetType={REPORT_TARGET_TYPE.REPLY}
-            reviewId={id}
-            label={t('card.reportReply')}
-          />
-        )}
-      </Row>
-      <HiddenBanner hiddenReasons={replyHiddenReasons} />
-    </Column>
+    <Row gap="none" align="flex-start" style={styles.reply}>
+      <Column flex gap="none" style={styles.text}>
+        <Text variant="label">{isOwn ? t('card.ownReply') : t('card.reply')}</Text>
+        <Text variant="secondary">{reply}</Text>
+      </Column>
+      {!isOwn && (
+        <ReportButton
+          targetType={REPORT_TARGET_TYPE.REPLY}
+          reviewId={id}
+          label={t('card.reportReply')}
+        />
+      )}
+    </Row>
   );
 }
 

@@ -17,6 +17,7 @@ export function MyReviewsScreen({ navigation }) {
   const [nowMs] = useState(Date.now);
 
   function renderReplyButton(review) {
+    if (review.replyHiddenReasons?.length > 0) return null;
     const hasReply = review.reply !== null;
     if (hasReply && !isWithinEditWindow(review.replyAt, nowMs)) return null;
     return (
