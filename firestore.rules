@@ -365,10 +365,11 @@ service cloud.firestore {
           && !hasBlocked(conversation.workerId, conversation.employerId);
       }
 
-      // A query proves membership only of the array that it filters by, so each one is named.
+      // A query proves membership only through the field that it filters by, so each one is named.
       allow get: if isOwnMissingDocument(conversationId);
       allow read: if isSignedIn() && (request.auth.uid in resource.data.participantIds
-        || request.auth.uid in resource.data.visibleTo || request.auth.uid in resource.data.unreadBy);
+        || request.auth.uid in resource.data.visibleTo || request.auth.uid in resource.data.unreadBy
+        || request.auth.uid == resource.data.employerId);
 
       match /messages/{messageId} {
         function isNewTextMessage(data) {

@@ -123,6 +123,7 @@ describe('querying a collection', () => {
     ['responses', [['vacancyId', '==', 'closed']], []],
     ['conversations', [['visibleTo', 'array-contains', 'worker']], ['worker']],
     ['conversations', [['unreadBy', 'array-contains', 'worker']], ['worker']],
+    ['conversations', [['employerId', '==', 'employer']], ['employer']],
     ['conversations', [], []],
     ['conversations/employer_worker/messages', [], PARTIES],
     ['interviews', [['participantIds', 'array-contains', 'worker']], ['worker']],

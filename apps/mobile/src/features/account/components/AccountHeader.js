@@ -1,3 +1,4 @@
+import { ROLE } from '@podmoga/domain';
 import {
   Avatar,
   Column,
@@ -28,7 +29,8 @@ export function AccountHeader() {
   const { open, sheetProps } = useDisclosure();
   const isVerified = Boolean(publicUser?.verified);
   // `publicUser` has no photo until the profile is first published.
-  const photoUri = getImageUrl(useMyProfile().data?.photoUrl, { thumbnail: true });
+  const { data: profile } = useMyProfile({ enabled: user.roles.includes(ROLE.WORKER) });
+  const photoUri = getImageUrl(profile?.photoUrl, { thumbnail: true });
 
   return (
     <>

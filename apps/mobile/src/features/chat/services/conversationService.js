@@ -96,3 +96,31 @@ export function markConversationRead(firebase, conversationId) {
 export function getContactPhone(firebase, userId) {
   return callFunction(firebase, 'getContactPhone', { userId });
 }
+
+/**
+ * Listens to a conversation that may not exist yet. It is a query because a document listener that
+ * starts during the creation can keep reporting "missing", and the thread would share it.
+ * @param {FirebaseClient} firebase
+ * @param {{employerId: string, workerId: string}} parties
+ * @param {(conversation: Conversation | null) => void} onData
+ * @param {(error: Error) => void} [onError]
+ * @returns {() => void} Stops listening.
+ */
+export function subscribeToConversationBetween(
+  { firestore },
+  { employerId, workerId },
+  onData,
+  onError,
+) {
+  const conversationQuery = query(
+    collection(firestore, COLLECTION.CONVERSATIONS),
+    where('employerId', '==', employerId),
+    where('workerId', '==', workerId),
+    limit(1),
+  );
+  return subscribeToQuery(
+    conversationQuery,
+    ([conversation]) => onData(conversation ?? null),
+    onError,
+  );
+}

@@ -2,7 +2,7 @@ import { getConversationId, getReviewAccess } from '@podmoga/domain';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
-import { useConversation } from '@podmoga/mobile/features/chat/hooks/useConversation.js';
+import { subscribeToConversationBetween } from '@podmoga/mobile/features/chat/services/conversationService.js';
 import { useState } from 'react';
 import { subscribeToReview } from '../services/reviewService.js';
 
@@ -16,7 +16,13 @@ export function useOwnReview(workerId) {
   const firebase = useFirebase();
   const { userId } = useSession();
   const [nowMs] = useState(Date.now);
-  const conversationQuery = useConversation(getConversationId({ employerId: userId, workerId }));
+  const parties = { employerId: userId, workerId };
+  const conversationQuery = useLiveQuery({
+    queryKey: ['conversation', getConversationId(parties)],
+    subscribe: (onData, onError) =>
+      subscribeToConversationBetween(firebase, parties, onData, onError),
+    meta: { persist: true },
+  });
   const reviewQuery = useLiveQuery({
     queryKey: ['reviews', 'own', workerId],
     subscribe: (onData, onError) =>
