@@ -50,32 +50,11 @@ function subscribeToSnapshots(target, onData, onError) {
  * @returns {() => void} Stops listening.
  */
 export function subscribeToDocument(reference, onData, onError) {
-  let isFirstSnapshot = true;
-  let restartTimer;
-  let stopListener;
-
-  // A listener that starts just as its document is written can keep reporting it as missing, so
-  // a first answer of "missing" is checked once by a new listener.
-  function handleSnapshot(snapshot) {
-    if (isFirstSnapshot && !snapshot.exists()) {
-      stopListener();
-      restartTimer = setTimeout(startListener, INITIAL_RETRY_DELAY_MS);
-    }
-    isFirstSnapshot = false;
-    onData(toEntity(snapshot));
-  }
-
-  function startListener() {
-    stopListener = subscribeToSnapshots(reference, handleSnapshot, (error) =>
-      error.code === ERROR_CODE.FORBIDDEN ? onData(null) : onError?.(error),
-    );
-  }
-
-  startListener();
-  return () => {
-    clearTimeout(restartTimer);
-    stopListener();
-  };
+  return subscribeToSnapshots(
+    reference,
+    (snapshot) => onData(toEntity(snapshot)),
+    (error) => (error.code === ERROR_CODE.FORBIDDEN ? onData(null) : onError?.(error)),
+  );
 }
 
 /**

@@ -1,4 +1,3 @@
-import { ROLE } from '@podmoga/domain';
 import {
   Avatar,
   Column,
@@ -29,8 +28,7 @@ export function AccountHeader() {
   const { open, sheetProps } = useDisclosure();
   const isVerified = Boolean(publicUser?.verified);
   // `publicUser` has no photo until the profile is first published.
-  const { data: profile } = useMyProfile({ enabled: user.roles.includes(ROLE.WORKER) });
-  const photoUri = getImageUrl(profile?.photoUrl, { thumbnail: true });
+  const photoUri = getImageUrl(useMyProfile().data?.photoUrl, { thumbnail: true });
 
   return (
     <>
