@@ -5,6 +5,7 @@ import { App } from '@podmoga/mobile/App.js';
 import { registerRootComponent } from 'expo';
 import { signInWithCustomToken } from 'firebase/auth';
 
+import { applyFontScale } from './applyFontScale.js';
 import './phoneFrame.css';
 
 const { host = window.location.hostname, authPort, firestorePort, functionsPort } = deviceState;
@@ -20,5 +21,7 @@ const backend = createEmulatorBackend({
 deviceState.signInWithCustomToken = async (token) => {
   await signInWithCustomToken(backend.firebase.auth, token);
 };
+
+if (deviceState.fontScale !== 1) applyFontScale(deviceState.fontScale);
 
 registerRootComponent(() => <App adapters={browserAdapters} {...backend} />);

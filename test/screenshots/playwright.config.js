@@ -13,6 +13,7 @@ export default defineConfig(BASE_CONFIG, {
     { name: 'ru-light' },
     { name: 'dark', testIgnore, use: { colorScheme: 'dark' } },
     { name: 'narrow', testIgnore, use: { viewport: { width: 320, height: 640 } } },
+    { name: 'large-font', testIgnore, use: { fontScale: 2 } },
     { name: 'en', testIgnore, use: { language: 'en', locale: 'en-GB' } },
   ],
 });

@@ -2,6 +2,7 @@ const DEFAULT_STATE = {
   permissions: {},
   position: { lat: 55.7558, lng: 37.6173 },
   languageCode: 'ru',
+  fontScale: 1,
   isMapBroken: false,
   isCameraBroken: false,
   pendingImage: null,

@@ -1,10 +1,17 @@
 import { resolve } from 'node:path';
-import { expect, expectAccessible, test } from '@podmoga/test/e2e/support/index.js';
+import { expect, expectAccessible, test as base } from '@podmoga/test/e2e/support/index.js';
 
 export { TEST_LOGINS } from '@podmoga/dev-seed/testLogins.js';
 export * from '@podmoga/test/e2e/support/index.js';
 
 const OUTPUT_DIRECTORY = resolve(import.meta.dirname, '../../../screenshots');
+
+/** The end-to-end fixtures, with the project's `fontScale` as a default of `openApp`. */
+export const test = base.extend({
+  fontScale: [1, { option: true }],
+  openApp: ({ openApp, fontScale }, provide) =>
+    provide((options) => openApp({ fontScale, ...options })),
+});
 
 /** Sheets and dialogs are animated from JavaScript, which Playwright cannot fast-forward. */
 async function waitUntilModalsSettle(page) {
