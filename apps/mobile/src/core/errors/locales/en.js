@@ -48,6 +48,7 @@ export const en = {
     vacancy_limit_one: 'You can have up to {{count}} open vacancy. Close one to publish another.',
     vacancy_limit_other:
       'You can have up to {{count}} open vacancies. Close one to publish another.',
+    draft_limit: 'You already have the maximum of {{max}} drafts. Delete some under My items.',
     own_vacancy: 'You cannot respond to your own vacancy.',
     already_responded: 'You have already responded to this vacancy.',
     response_limit_one:
