@@ -30,7 +30,7 @@ export function Banner({
   const { background, foreground } = useTheme().tones[tone];
   const content = (
     <View style={[styles.banner, { backgroundColor: background }]}>
-      <Icon name={icon} color={foreground} />
+      <Icon inline name={icon} color={foreground} />
       <View style={styles.texts}>
         {title ? (
           <Text variant="label" color={foreground}>

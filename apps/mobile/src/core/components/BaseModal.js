@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/index.js';
+import { MaxFontScaleContext } from './fontScale.js';
 import { ScrollToViewContext } from './ScrollContainer.js';
 
 const ENTER_DURATION_MS = 220;
@@ -49,8 +50,10 @@ export function BaseModal({ visible, onClose, onHidden, label, style, children, 
       style={[styles.modal, style]}
       {...props}
     >
-      {/* The scroll view of the screen behind does not contain the modal's views. */}
-      <ScrollToViewContext value={null}>{children}</ScrollToViewContext>
+      {/* The scroll view or header that renders the modal does not contain its views. */}
+      <ScrollToViewContext value={null}>
+        <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
+      </ScrollToViewContext>
       <UnmountListener onUnmount={onHidden} />
     </Modal>
   );

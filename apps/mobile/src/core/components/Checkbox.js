@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/index.js';
+import { useIsLargeFont } from './fontScale.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -13,6 +14,7 @@ import { Touchable } from './Touchable.js';
  */
 export function Checkbox({ label, checked, onChange, children, invalid, disabled }) {
   const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   const toggleChecked = () => onChange(!checked);
   return (
     <View style={styles.row}>
@@ -33,7 +35,7 @@ export function Checkbox({ label, checked, onChange, children, invalid, disabled
         variant="secondary"
         suppressHighlighting
         onPress={disabled ? undefined : toggleChecked}
-        style={styles.label}
+        style={[styles.label, isLargeFont && styles.largeLabel]}
       >
         {children ?? label}
       </Text>
@@ -68,4 +70,5 @@ const useStyles = createStyles(({ colors, spacing, sizes }) => ({
   invalid: { borderColor: colors.error },
   checked: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flex: 1, paddingVertical: spacing.md },
+  largeLabel: { paddingVertical: spacing.xs },
 }));

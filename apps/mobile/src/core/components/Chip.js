@@ -30,11 +30,11 @@ export function Chip({
       {...props}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {icon ? <Icon name={icon} size={17} tone={tone} /> : null}
+        {icon ? <Icon inline name={icon} size={17} tone={tone} /> : null}
         <Text variant="secondary" tone={tone} style={styles.label}>
           {label}
         </Text>
-        {trailingIcon ? <Icon name={trailingIcon} size={16} tone={tone} /> : null}
+        {trailingIcon ? <Icon inline name={trailingIcon} size={16} tone={tone} /> : null}
       </View>
     </Pressable>
   );

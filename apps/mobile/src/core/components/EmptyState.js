@@ -30,8 +30,8 @@ export function EmptyState({
   style,
 }) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const illustrationSize = compact ? 104 : Math.min(208, height * 0.24);
+  const { height, fontScale } = useWindowDimensions();
+  const illustrationSize = (compact ? 104 : Math.min(208, height * 0.24)) / Math.min(fontScale, 2);
   return (
     <View style={[styles.state, style]}>
       <Illustration icon={icon} tone={tone} categories={categories} size={illustrationSize} />

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/index.js';
 import { BaseModal } from './BaseModal.js';
+import { BAR_MAX_FONT_SCALE } from './fontScale.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
@@ -23,7 +24,13 @@ export function ImageViewer({ visible, onClose, uri, title }) {
       <GestureHandlerRootView style={styles.viewer}>
         {uri ? <ZoomableImage key={uri} uri={uri} label={title} /> : null}
         <Row justify="space-between" style={[styles.header, { paddingTop: top }]}>
-          <Text role="heading" variant="cardTitle" tone="onMedia" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="cardTitle"
+            tone="onMedia"
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
             {title}
           </Text>
           <IconButton

@@ -5,12 +5,15 @@ import { Switch } from 'react-native-paper';
 import { createStyles } from '../theme/index.js';
 import { Card } from './Card.js';
 import { Divider } from './Divider.js';
+import { useIsLargeFont } from './fontScale.js';
 import { Icon } from './Icon.js';
 import { Column } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-function RowContent({ icon, leading, title, subtitle, destructive }) {
+function RowContent({ icon, leading, title, subtitle, value, destructive }) {
+  const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   return (
     <>
       {leading}
@@ -22,7 +25,13 @@ function RowContent({ icon, leading, title, subtitle, destructive }) {
             {subtitle}
           </Text>
         ) : null}
+        {value && isLargeFont ? <Text tone="secondary">{value}</Text> : null}
       </Column>
+      {value && !isLargeFont ? (
+        <Text tone="secondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
     </>
   );
 }
@@ -53,12 +62,7 @@ export function ListRow({
   const pressProps = onPress ? { onPress, disabled } : {};
   return (
     <Container style={[styles.row, disabled && styles.disabled, style]} {...pressProps} {...props}>
-      <RowContent {...{ icon, leading, title, subtitle, destructive }} />
-      {value ? (
-        <Text tone="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      <RowContent {...{ icon, leading, title, subtitle, value, destructive }} />
       {trailing}
       {chevron && <Icon name="chevron-forward" size={18} tone="secondary" style={styles.chevron} />}
     </Container>

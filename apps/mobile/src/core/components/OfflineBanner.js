@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../network/index.js';
 import { createStyles } from '../theme/index.js';
+import { BAR_MAX_FONT_SCALE } from './fontScale.js';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
@@ -19,8 +20,8 @@ export function OfflineBanner({ message, style }) {
   }
   return (
     <Row role="status" justify="center" style={[styles.strip, style]}>
-      <Icon name="cloud-offline-outline" size={18} tone="warning" />
-      <Text variant="secondary" tone="warning">
+      <Icon inline name="cloud-offline-outline" size={18} tone="warning" />
+      <Text variant="secondary" tone="warning" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {message ?? t('offline.banner')}
       </Text>
     </Row>

@@ -80,6 +80,7 @@ export function PagedList({
   return (
     <FlatList
       data={items}
+      tabIndex={0}
       scrollEnabled={!query.isLoading}
       keyExtractor={getItemId}
       onEndReached={loadNextPage}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles } from '../theme/index.js';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from './fontScale.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
@@ -19,32 +20,33 @@ export function ScreenHeader({ title, subtitle, overline, actions, large, onBack
     return null;
   }
   return (
-    <Row gap="xs" style={[styles.header, onBack && styles.withBack, large && styles.large]}>
-      {onBack ? <IconButton icon="chevron-back" label={t('back')} onPress={onBack} /> : null}
-      <View style={styles.titles}>
-        {overline}
-        {typeof title === 'string' ? (
-          <Text
-            role="heading"
-            variant={large ? 'title' : 'cardTitle'}
-            bold
-            style={!large && styles.title}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-        ) : (
-          title
-        )}
-        {subtitle ? (
-          <Text variant="secondary" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
-      <Row gap={large ? 'sm' : 'none'}>{actions}</Row>
-    </Row>
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+      <Row gap="xs" style={[styles.header, onBack && styles.withBack, large && styles.large]}>
+        {onBack ? <IconButton icon="chevron-back" label={t('back')} onPress={onBack} /> : null}
+        <View style={styles.titles}>
+          {overline}
+          {typeof title === 'string' ? (
+            <Text
+              role="heading"
+              variant={large ? 'title' : 'cardTitle'}
+              bold
+              style={!large && styles.title}
+              numberOfLines={2}
+            >
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {subtitle ? (
+            <Text variant="secondary" tone="secondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <Row gap={large ? 'sm' : 'none'}>{actions}</Row>
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

@@ -13,7 +13,7 @@ export function Section({ title, description, action, children, style }) {
   const styles = useStyles();
   return (
     <Column gap="sm" style={style}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text role="heading" variant="section">
           {title}
         </Text>

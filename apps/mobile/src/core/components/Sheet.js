@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from '../theme/index.js';
 import { BaseModal } from './BaseModal.js';
 import { FeedbackOutlet } from './FeedbackProvider.js';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from './fontScale.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { ScrollContainer } from './ScrollContainer.js';
@@ -57,13 +58,15 @@ export function Sheet({
         style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}
       >
         <View style={[styles.sheet, fullHeight && styles.fill, { paddingBottom: insets.bottom }]}>
-          <Row gap="xs" style={styles.header}>
-            <Text role="heading" variant="section" maxFontSizeMultiplier={1.4} style={styles.fill}>
-              {title}
-            </Text>
-            {actions}
-            <IconButton icon="close" tone="secondary" label={t('close')} onPress={onClose} />
-          </Row>
+          <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+            <Row gap="xs" style={styles.header}>
+              <Text role="heading" variant="section" style={styles.fill}>
+                {title}
+              </Text>
+              {actions}
+              <IconButton icon="close" tone="secondary" label={t('close')} onPress={onClose} />
+            </Row>
+          </MaxFontScaleContext>
           {scroll ? (
             <ScrollContainer contentStyle={!padded && styles.unpadded} {...scrollProps}>
               {children}

@@ -26,7 +26,7 @@ export function Stars({ value, size = 16 }) {
   return (
     <Row gap="none" accessible role="img" aria-label={t('rating', { value: formatNumber(value) })}>
       {RATINGS.map((rating) => (
-        <Icon key={rating} name={getStarIcon(rating, value)} size={size} tone="star" />
+        <Icon inline key={rating} name={getStarIcon(rating, value)} size={size} tone="star" />
       ))}
     </Row>
   );

@@ -31,7 +31,7 @@ export function StatRow({ items }) {
           ]}
         >
           <Row gap="xs">
-            {icon ? <Icon name={icon} size={16} tone={iconTone} /> : null}
+            {icon ? <Icon inline name={icon} size={16} tone={iconTone} /> : null}
             <Text variant="cardTitle" bold align="center">
               {value}
             </Text>

@@ -15,7 +15,7 @@ export function Tag({ label, tone = 'neutral', icon, style }) {
   const { background, foreground } = useTheme().tones[tone];
   return (
     <View style={[styles.tag, { backgroundColor: background }, style]}>
-      {icon ? <Icon name={icon} size={14} color={foreground} /> : null}
+      {icon ? <Icon inline name={icon} size={14} color={foreground} /> : null}
       <Text color={foreground} style={styles.label}>
         {label}
       </Text>

@@ -1,9 +1,13 @@
+import { use } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { useTheme } from '../theme/index.js';
+import { MaxFontScaleContext } from './fontScale.js';
 import { getToneColor } from './toneColor.js';
 
 const MAX_FONT_SCALE = 2;
+// As in both platforms' own type scales, headings grow less than body text but stay larger.
+const MAX_FONT_SCALE_BY_VARIANT = { display: 1.3, title: 1.5, section: 1.7, cardTitle: 1.9 };
 
 /**
  * Text in one of the theme's type styles. Other props go to React Native's Text.
@@ -17,14 +21,14 @@ export function Text({
   color,
   align,
   bold,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE,
   style,
   ...props
 }) {
   const theme = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, use(MaxFontScaleContext))}
       style={[
         theme.typography[variant],
         { color: color ?? getToneColor(theme, tone), textAlign: align, flexShrink: 1 },

@@ -17,7 +17,7 @@ export function VerifiedBadge({ labelled = false, label, size = 17 }) {
   }
   return (
     <View accessible role="img" aria-label={text}>
-      <Icon name="shield-checkmark" size={size} tone="success" />
+      <Icon inline name="shield-checkmark" size={size} tone="success" />
     </View>
   );
 }

@@ -11,6 +11,7 @@ export { EmptyState } from './EmptyState.js';
 export { ErrorBoundary } from './ErrorBoundary.js';
 export { PermissionState, UnavailableState } from './FailureStates.js';
 export { FeedbackProvider, useConfirm, useToast } from './FeedbackProvider.js';
+export { useIsLargeFont } from './fontScale.js';
 export { Icon } from './Icon.js';
 export { IconButton } from './IconButton.js';
 export { CategoryIcon, IconTile } from './IconTile.js';
