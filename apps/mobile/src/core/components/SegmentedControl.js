@@ -33,7 +33,7 @@ export function SegmentedControl({ options, value, onChange, label, style }) {
             >
               {option.label}
             </Text>
-            <CountBadge count={option.count} />
+            <CountBadge count={option.count} maxCount={999} />
           </Touchable>
         );
       })}
