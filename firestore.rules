@@ -176,8 +176,11 @@ service cloud.firestore {
           && isText(request.resource.data.text, 200);
       }
 
+      match /lists/{listId} {
+        allow read: if isOwner(userId);
+      }
+
       match /lists/favorites {
-        allow get: if isOwner(userId);
         allow create, update: if isOwner(userId)
           && request.resource.data.keys().hasOnly(['workerIds', 'vacancyIds'])
           && isIdList(request.resource.data.get('workerIds', []), 200)
@@ -185,7 +188,6 @@ service cloud.firestore {
       }
 
       match /lists/blockedUsers {
-        allow get: if isOwner(userId);
         allow create, update: if isOwner(userId)
           && hasExactKeys(request.resource.data, ['userIds'])
           && isIdList(request.resource.data.userIds, 500);

@@ -1,5 +1,4 @@
 // Usage: node scripts/test.js <unit | rules | functions | e2e | all> [Jest or Playwright arguments]
-import { callDevEndpoint } from '@podmoga/dev-functions/devEndpoints.js';
 import { startBrowserStack } from './lib/browserStack.js';
 import { PROJECT_ID, startEmulators } from './lib/emulators.js';
 import { assertIndexesDeclared } from './lib/indexCheck.js';
@@ -19,8 +18,6 @@ async function runJestWithEmulators(project, only, args) {
 
 async function runEndToEnd(args) {
   await startBrowserStack();
-  // The functions' process starts on the first call, and tests that overlap its start are unreliable.
-  await callDevEndpoint('runDevJobs');
   const exitCode = await startTool('playwright', ['test', '--config', 'test/e2e', ...args]).exited;
   await assertIndexesDeclared(PROJECT_ID);
   return exitCode;

@@ -129,7 +129,9 @@ describe('querying a collection', () => {
     ['interviews', [['participantIds', 'array-contains', 'worker']], ['worker']],
     ['reviews', [['workerId', '==', 'worker'], notHidden], SIGNED_IN],
     ['reviews', [['workerId', '==', 'worker']], []],
+    ['reviews', [['authorId', '==', 'employer']], ['employer']],
     ['users', [], ['moderator']],
+    ['users/worker/lists', [], ['worker']],
     ['verifications', [['status', '==', 'pending']], ['moderator']],
     ['deviceTokens', [], []],
   ])('allows %s where %j only to %j', async (path, filters, expectedCallers) => {

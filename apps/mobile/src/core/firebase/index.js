@@ -3,6 +3,7 @@ export { awaitWrite } from './awaitWrite.js';
 export { callFunction } from './callFunction.js';
 export { createFirebaseClient } from './createFirebaseClient.js';
 export { readDocument, readDocumentsByIds, readPage, readQuery } from './reads.js';
-export { subscribeToDocument, subscribeToQuery } from './subscriptions.js';
+export { subscribeToDocument, subscribeToFirstMatch, subscribeToQuery } from './subscriptions.js';
 export { toEntity } from './toEntity.js';
+export { subscribeToUserList, updateUserList } from './userLists.js';
 export { withTimeout } from './withTimeout.js';

@@ -1,5 +1,5 @@
 import { ERROR_CODE } from '@podmoga/domain';
-import { onSnapshot } from 'firebase/firestore';
+import { limit, onSnapshot, query } from 'firebase/firestore';
 import { toDomainError } from './toDomainError.js';
 import { toEntity } from './toEntity.js';
 
@@ -44,6 +44,7 @@ function subscribeToSnapshots(target, onData, onError) {
 }
 
 /**
+ * Listens to a document that already exists; see `subscribeToFirstMatch` for one that may not.
  * @param {import('firebase/firestore').DocumentReference} reference
  * @param {(entity: object | null) => void} onData `null` when the document is missing or denied.
  * @param {(error: Error) => void} [onError]
@@ -65,4 +66,21 @@ export function subscribeToDocument(reference, onData, onError) {
  */
 export function subscribeToQuery(limitedQuery, onData, onError) {
   return subscribeToSnapshots(limitedQuery, ({ docs }) => onData(docs.map(toEntity)), onError);
+}
+
+/**
+ * Listens to a document that may not exist yet. A document listener is unsafe for that: the SDK
+ * records "missing" at each read time and ignores an older version, and the Firestore emulator can
+ * announce a read time before it delivers an earlier commit. A query records no missing document.
+ * @param {import('firebase/firestore').Query} uniqueQuery Matches at most one document.
+ * @param {(entity: object | null) => void} onData `null` while nothing matches.
+ * @param {(error: Error) => void} [onError]
+ * @returns {() => void} Stops listening.
+ */
+export function subscribeToFirstMatch(uniqueQuery, onData, onError) {
+  return subscribeToQuery(
+    query(uniqueQuery, limit(1)),
+    ([entity]) => onData(entity ?? null),
+    onError,
+  );
 }

@@ -1,12 +1,8 @@
-import { COLLECTION, USER_LIST } from '@podmoga/domain';
-import { awaitWrite, subscribeToDocument } from '@podmoga/mobile/core/firebase/index.js';
-import { arrayRemove, arrayUnion, doc, setDoc } from 'firebase/firestore';
+import { USER_LIST } from '@podmoga/domain';
+import { subscribeToUserList, updateUserList } from '@podmoga/mobile/core/firebase/index.js';
+import { arrayRemove, arrayUnion } from 'firebase/firestore';
 
 /** @typedef {import('@podmoga/mobile/core/firebase/createFirebaseClient.js').FirebaseClient} FirebaseClient */
-
-function getListReference({ firestore }, userId) {
-  return doc(firestore, COLLECTION.USERS, userId, COLLECTION.LISTS, USER_LIST.BLOCKED_USERS);
-}
 
 /**
  * @param {FirebaseClient} firebase
@@ -16,8 +12,9 @@ function getListReference({ firestore }, userId) {
  * @returns {() => void} Stops listening.
  */
 export function subscribeToBlockedUserIds(firebase, userId, onData, onError) {
-  return subscribeToDocument(
-    getListReference(firebase, userId),
+  return subscribeToUserList(
+    firebase,
+    { userId, listId: USER_LIST.BLOCKED_USERS },
     (list) => onData([...(list?.userIds ?? [])].reverse()),
     onError,
   );
@@ -30,5 +27,5 @@ export function subscribeToBlockedUserIds(firebase, userId, onData, onError) {
  */
 export function updateBlockList(firebase, { userId, otherUserId, isBlocked }) {
   const userIds = (isBlocked ? arrayUnion : arrayRemove)(otherUserId);
-  return awaitWrite(setDoc(getListReference(firebase, userId), { userIds }, { merge: true }));
+  return updateUserList(firebase, { userId, listId: USER_LIST.BLOCKED_USERS }, { userIds });
 }

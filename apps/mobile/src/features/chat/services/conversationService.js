@@ -3,6 +3,7 @@ import {
   callFunction,
   readDocument,
   subscribeToDocument,
+  subscribeToFirstMatch,
   subscribeToQuery,
 } from '@podmoga/mobile/core/firebase/index.js';
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
@@ -98,8 +99,7 @@ export function getContactPhone(firebase, userId) {
 }
 
 /**
- * Listens to a conversation that may not exist yet. It is a query because a document listener that
- * starts during the creation can keep reporting "missing", and the thread would share it.
+ * Listens to a conversation that may not exist yet.
  * @param {FirebaseClient} firebase
  * @param {{employerId: string, workerId: string}} parties
  * @param {(conversation: Conversation | null) => void} onData
@@ -116,11 +116,6 @@ export function subscribeToConversationBetween(
     collection(firestore, COLLECTION.CONVERSATIONS),
     where('employerId', '==', employerId),
     where('workerId', '==', workerId),
-    limit(1),
   );
-  return subscribeToQuery(
-    conversationQuery,
-    ([conversation]) => onData(conversation ?? null),
-    onError,
-  );
+  return subscribeToFirstMatch(conversationQuery, onData, onError);
 }

@@ -1,16 +1,10 @@
+import { isListingVisible, LISTING_MODEL, LISTING_TYPE, USER_LIST } from '@podmoga/domain';
 import {
-  COLLECTION,
-  isListingVisible,
-  LISTING_MODEL,
-  LISTING_TYPE,
-  USER_LIST,
-} from '@podmoga/domain';
-import {
-  awaitWrite,
   readDocumentsByIds,
-  subscribeToDocument,
+  subscribeToUserList,
+  updateUserList,
 } from '@podmoga/mobile/core/firebase/index.js';
-import { arrayRemove, arrayUnion, collection, doc, query, setDoc, where } from 'firebase/firestore';
+import { arrayRemove, arrayUnion, collection, query, where } from 'firebase/firestore';
 
 /** @typedef {import('@podmoga/mobile/core/firebase/createFirebaseClient.js').FirebaseClient} FirebaseClient */
 
@@ -22,10 +16,6 @@ import { arrayRemove, arrayUnion, collection, doc, query, setDoc, where } from '
 
 const LIST_FIELD = { [LISTING_TYPE.WORKER]: 'workerIds', [LISTING_TYPE.VACANCY]: 'vacancyIds' };
 
-function getListReference({ firestore }, userId) {
-  return doc(firestore, COLLECTION.USERS, userId, COLLECTION.LISTS, USER_LIST.FAVORITES);
-}
-
 /**
  * @param {FirebaseClient} firebase
  * @param {{userId: string, listingType: string}} owner
@@ -34,8 +24,9 @@ function getListReference({ firestore }, userId) {
  * @returns {() => void} Stops listening.
  */
 export function subscribeToFavoriteIds(firebase, { userId, listingType }, onData, onError) {
-  return subscribeToDocument(
-    getListReference(firebase, userId),
+  return subscribeToUserList(
+    firebase,
+    { userId, listId: USER_LIST.FAVORITES },
     (list) => onData([...(list?.[LIST_FIELD[listingType]] ?? [])].reverse()),
     onError,
   );
@@ -48,7 +39,7 @@ export function subscribeToFavoriteIds(firebase, { userId, listingType }, onData
  */
 export function setFavorite(firebase, { userId, listingType, listingId, isFavorite }) {
   const change = { [LIST_FIELD[listingType]]: (isFavorite ? arrayUnion : arrayRemove)(listingId) };
-  return awaitWrite(setDoc(getListReference(firebase, userId), change, { merge: true }));
+  return updateUserList(firebase, { userId, listId: USER_LIST.FAVORITES }, change);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { PROFILE_ADDRESS_ID } from '@podmoga/domain';
+import { PROFILE_ADDRESS_ID, ROLE } from '@podmoga/domain';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useLiveQuery } from '@podmoga/mobile/core/query/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
@@ -28,11 +28,12 @@ export function useWorkerProfile(workerId, { enabled = true } = {}) {
 }
 
 /**
- * @param {{enabled?: boolean}} [options]
- * @returns {import('@tanstack/react-query').UseQueryResult} The signed-in worker's profile.
+ * @returns {import('@tanstack/react-query').UseQueryResult} The signed-in user's profile. The query
+ *   is disabled without the worker role, because the profile is created with that role.
  */
-export function useMyProfile(options) {
-  return useWorkerProfile(useSession().userId, options);
+export function useMyProfile() {
+  const { userId, user } = useSession();
+  return useWorkerProfile(userId, { enabled: user.roles.includes(ROLE.WORKER) });
 }
 
 /**

@@ -129,8 +129,6 @@ export const en = {
     badgeMessage:
       'Your name and year of birth were checked against your passport. If you change them, you will need to be verified again.',
     badgeConfirm: 'Save anyway',
-    missingTitle: 'No profile yet',
-    missingMessage: 'To fill one in, add the helper role under Account.',
   },
   view: {
     experience: 'experience',

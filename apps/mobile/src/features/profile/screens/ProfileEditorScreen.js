@@ -1,4 +1,4 @@
-import { QueryBoundary, Screen, UnavailableState } from '@podmoga/mobile/core/components/index.js';
+import { QueryBoundary, Screen } from '@podmoga/mobile/core/components/index.js';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileForm } from '../components/editor/ProfileForm.js';
@@ -26,16 +26,7 @@ export function ProfileEditorScreen({ route }) {
   }
   return (
     <Screen scroll title={t('title')}>
-      <QueryBoundary
-        query={profileQuery.data ? addressQuery : profileQuery}
-        unavailable={
-          <UnavailableState
-            icon="person-add-outline"
-            title={t('editor.missingTitle')}
-            message={t('editor.missingMessage')}
-          />
-        }
-      />
+      <QueryBoundary query={profileQuery.data ? addressQuery : profileQuery} />
     </Screen>
   );
 }

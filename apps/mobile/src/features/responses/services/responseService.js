@@ -1,12 +1,12 @@
-import { COLLECTION, getResponseId } from '@podmoga/domain';
+import { COLLECTION } from '@podmoga/domain';
 import {
   callFunction,
   readDocumentsByIds,
   readQuery,
-  subscribeToDocument,
+  subscribeToFirstMatch,
   subscribeToQuery,
 } from '@podmoga/mobile/core/firebase/index.js';
-import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 
 /** @typedef {import('@podmoga/mobile/core/firebase/createFirebaseClient.js').FirebaseClient} FirebaseClient */
 /** @typedef {import('@podmoga/domain').VacancyResponse} VacancyResponse */
@@ -40,9 +40,13 @@ export function setResponseStatus(firebase, change) {
  * @param {(error: Error) => void} [onError]
  * @returns {() => void} Stops listening.
  */
-export function subscribeToMyResponse({ firestore }, { userId, vacancyId }, onData, onError) {
-  const responseId = getResponseId({ vacancyId, workerId: userId });
-  return subscribeToDocument(doc(firestore, COLLECTION.RESPONSES, responseId), onData, onError);
+export function subscribeToMyResponse(firebase, { userId, vacancyId }, onData, onError) {
+  const responseQuery = queryResponses(
+    firebase,
+    where('workerId', '==', userId),
+    where('vacancyId', '==', vacancyId),
+  );
+  return subscribeToFirstMatch(responseQuery, onData, onError);
 }
 
 /**

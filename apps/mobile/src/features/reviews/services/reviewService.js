@@ -3,7 +3,7 @@ import {
   awaitWrite,
   callFunction,
   readPage,
-  subscribeToDocument,
+  subscribeToFirstMatch,
   subscribeToQuery,
 } from '@podmoga/mobile/core/firebase/index.js';
 import {
@@ -74,8 +74,13 @@ export function subscribeToLatestReviews({ firestore }, workerId, onData, onErro
  * @param {(error: Error) => void} [onError]
  * @returns {() => void} Stops listening.
  */
-export function subscribeToReview({ firestore }, ids, onData, onError) {
-  return subscribeToDocument(doc(firestore, COLLECTION.REVIEWS, getReviewId(ids)), onData, onError);
+export function subscribeToReview({ firestore }, { workerId, authorId }, onData, onError) {
+  const reviewQuery = query(
+    collection(firestore, COLLECTION.REVIEWS),
+    where('workerId', '==', workerId),
+    where('authorId', '==', authorId),
+  );
+  return subscribeToFirstMatch(reviewQuery, onData, onError);
 }
 
 /**

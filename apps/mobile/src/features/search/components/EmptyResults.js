@@ -12,7 +12,7 @@ function useNextStep({ criteria, setCriteria }) {
   const { t } = useTranslation('search');
   const navigation = useNavigation();
   const isVacancySearch = criteria.listingType === LISTING_TYPE.VACANCY;
-  const { data: profile } = useMyProfile({ enabled: isVacancySearch });
+  const { data: profile } = useMyProfile();
   const createStep = (name, onPress) => ({
     message: t(`nextStep.${name}.message`),
     action: { label: t(`nextStep.${name}.action`), onPress },

@@ -20,7 +20,7 @@ const pointSchema = searchCriteriaSchema.fields.origin.strict();
 export function useHomePoint() {
   const { activeRole, city } = useSession();
   const isWorker = activeRole === ROLE.WORKER;
-  const { data: profile, isLoading } = useMyProfile({ enabled: isWorker });
+  const { data: profile, isLoading } = useMyProfile();
   const [storedPoint, setPoint, isLoaded] = useStoredState(`homePoint.${city.id}`, null);
   const profilePoint = isWorker && profile?.cityId === city.id ? getListingPoint(profile) : null;
 

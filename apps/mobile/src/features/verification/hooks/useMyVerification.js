@@ -41,7 +41,8 @@ export function useMyVerification() {
   });
 
   const error = verificationsQuery.error ?? profileQuery.error;
-  const isLoaded = verificationsQuery.data !== undefined && profileQuery.data !== undefined;
+  const isProfileLoaded = !profileQuery.isEnabled || profileQuery.data !== undefined;
+  const isLoaded = verificationsQuery.data !== undefined && isProfileLoaded;
   const identity = {
     displayName: user.displayName,
     birthYear: profileQuery.data?.birthYear ?? null,
