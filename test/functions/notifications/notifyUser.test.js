@@ -110,6 +110,18 @@ describe('notifyUser', () => {
     expect(await readNotification(user)).toBeNull();
   });
 
+  it('names the platform and the Android channel of the device', async () => {
+    const user = await createRecipient();
+    const send = jest.fn(async () => ({ delivered: true }));
+
+    await notifyUser({ ...context, pushGateway: { send } }, buildNotification(user));
+
+    expect(send).toHaveBeenCalledWith('phone', expect.anything(), {
+      platform: 'android',
+      channelId: `${user.id}_phone`,
+    });
+  });
+
   it('deletes a token that the gateway rejects', async () => {
     const user = await createRecipient();
     pushGateway.rejectedTokens.add('phone');

@@ -31,7 +31,10 @@ export async function sendPush({ db, pushGateway }, user, notification) {
   };
   const results = await Promise.allSettled(
     devices.map(async (device) => {
-      const { tokenRejected } = await pushGateway.send(device.get('token'), payload);
+      const { tokenRejected } = await pushGateway.send(device.get('token'), payload, {
+        platform: device.get('platform'),
+        channelId: device.id,
+      });
       if (tokenRejected) await device.ref.delete();
     }),
   );

@@ -1,29 +1,28 @@
 import { DAY_MS } from '@podmoga/domain';
 import { useAdapters } from '@podmoga/mobile/core/adapters/index.js';
 import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
+import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useBeforeSignOut, useSession } from '@podmoga/mobile/core/session/index.js';
-import { useUserStorage } from '@podmoga/mobile/core/storage/index.js';
 import { useQuery } from '@tanstack/react-query';
 import { deleteDeviceToken, saveDeviceToken } from '../services/deviceTokenService.js';
+import { useDeviceId } from './useDeviceId.js';
 import { usePushPermission } from './usePushPermission.js';
 
-const INSTALLATION_ID_KEY = 'push/installationId';
-
-/** Registers this device for pushes while they are permitted, and removes it at sign-out. */
+/** Stores this device's push token while pushes are permitted, and deletes it at sign-out. */
 export function useDeviceToken() {
   const firebase = useFirebase();
-  const { pushGateway, system } = useAdapters();
+  const { pushGateway } = useAdapters();
   const { userId } = useSession();
-  const storage = useUserStorage();
+  const isOnline = useIsOnline();
+  const { findDeviceId, getOrCreateDeviceId } = useDeviceId();
   const { permission, requestPermission } = usePushPermission();
 
   async function registerDevice() {
-    // This shows no prompt. It creates the channel on Android 12, which grants without asking.
+    // The permission is granted, so this shows no prompt. It creates the Android channel.
     await requestPermission();
-    const installationId = (await storage.getItem(INSTALLATION_ID_KEY)) ?? system.createUuid();
-    await storage.setItem(INSTALLATION_ID_KEY, installationId);
-    await saveDeviceToken(firebase, { userId, installationId }, await pushGateway.register());
-    return installationId;
+    const deviceId = await getOrCreateDeviceId();
+    await saveDeviceToken(firebase, { ...(await pushGateway.register()), deviceId, userId });
+    return deviceId;
   }
 
   // As a query, a failed registration is repeated on reconnect and on return to the foreground.
@@ -34,12 +33,9 @@ export function useDeviceToken() {
     staleTime: DAY_MS,
   });
 
+  // Offline the document remains, until the gateway rejects its invalidated token.
   useBeforeSignOut(async () => {
-    const installationId = await storage.getItem(INSTALLATION_ID_KEY);
-    if (!installationId) return;
-    await Promise.all([
-      pushGateway.unregister(),
-      deleteDeviceToken(firebase, { userId, installationId }),
-    ]);
+    const deviceId = await findDeviceId();
+    if (deviceId && isOnline) await deleteDeviceToken(firebase, deviceId);
   });
 }

@@ -1,6 +1,7 @@
 import { useAdapters } from '@podmoga/mobile/core/adapters/index.js';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useDeviceId } from './useDeviceId.js';
 
 const QUERY_KEY = ['pushPermission'];
 
@@ -12,6 +13,7 @@ export function usePushPermission() {
   const { t } = useTranslation('notifications');
   const { pushGateway } = useAdapters();
   const queryClient = useQueryClient();
+  const { getOrCreateDeviceId } = useDeviceId();
   const { data: permission } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => pushGateway.getPermission(),
@@ -20,7 +22,10 @@ export function usePushPermission() {
   });
 
   async function requestPermission() {
-    const result = await pushGateway.requestPermission({ channelName: t('channelName') });
+    const result = await pushGateway.requestPermission({
+      channelId: await getOrCreateDeviceId(),
+      channelName: t('channelName'),
+    });
     queryClient.setQueryData(QUERY_KEY, result);
   }
 
