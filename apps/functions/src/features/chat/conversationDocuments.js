@@ -21,6 +21,15 @@ export function getMessageCollection(db, conversationId) {
 
 /**
  * @param {FirebaseFirestore.Firestore} db
+ * @param {{conversationId: string, messageId: string}} invitationIds
+ * @returns {FirebaseFirestore.DocumentReference}
+ */
+export function getInterviewReference(db, { conversationId, messageId }) {
+  return db.collection(COLLECTION.INTERVIEWS).doc(`${conversationId}_${messageId}`);
+}
+
+/**
+ * @param {FirebaseFirestore.Firestore} db
  * @param {{conversationId: string, senderId: string}} filter
  * @returns {FirebaseFirestore.Query} The messages of `senderId` that the other party has not read.
  */

@@ -1,5 +1,4 @@
 import {
-  COLLECTION,
   DomainError,
   ERROR_CODE,
   INVITATION_STATUS,
@@ -16,6 +15,7 @@ import { readDocument } from '@podmoga/functions/core/documents.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import {
   buildThreadTarget,
+  getInterviewReference,
   getMessageCollection,
   readOwnConversation,
 } from './conversationDocuments.js';
@@ -46,9 +46,10 @@ async function storeStatus({ db, clock }, transaction, { conversation, messageId
     throw new DomainError(ERROR_CODE.INVITATION_IN_PAST);
   }
 
-  const interviewReference = db
-    .collection(COLLECTION.INTERVIEWS)
-    .doc(`${conversation.id}_${messageId}`);
+  const interviewReference = getInterviewReference(db, {
+    conversationId: conversation.id,
+    messageId,
+  });
   if (status === INVITATION_STATUS.ACCEPTED) {
     if (invitation.hidden) throw new DomainError(ERROR_CODE.CONTENT_HIDDEN);
     transaction.set(interviewReference, buildInterview(conversation, invitation));
