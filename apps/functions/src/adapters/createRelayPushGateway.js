@@ -11,12 +11,12 @@ const HTTP_GONE = 410;
  */
 export function createRelayPushGateway(relay) {
   return {
-    async send(token, payload) {
+    async send(token, payload, { platform, channelId }) {
       if (!relay.url) {
         logger.info('Push skipped: PUSH_RELAY_URL is not set');
         return { delivered: false, tokenRejected: false };
       }
-      const { ok, status } = await postToRelay(relay, { token, payload });
+      const { ok, status } = await postToRelay(relay, { token, platform, channelId, payload });
       if (!ok && status !== HTTP_GONE) throw new Error(`The push relay answered HTTP ${status}`);
       return { delivered: ok, tokenRejected: status === HTTP_GONE };
     },

@@ -7,6 +7,7 @@ import { createRelaySmsSender } from './createRelaySmsSender.js';
 
 const SMS = { to: '+79161234567', text: 'Код 047593' };
 const PAYLOAD = { title: 'Елена', body: 'Здравствуйте!', data: { target: '{}' } };
+const DEVICE = { platform: 'android', channelId: 'user1_device1' };
 
 let server;
 
@@ -70,19 +71,19 @@ describe('the SMS sender', () => {
 });
 
 describe('the push gateway', () => {
-  it('posts the token and the payload', async () => {
+  it('posts the token, its platform and channel, and the payload', async () => {
     const { relay, requests } = await startRelay(200);
 
-    const result = await createRelayPushGateway(relay).send('token', PAYLOAD);
+    const result = await createRelayPushGateway(relay).send('token', PAYLOAD, DEVICE);
 
     expect(result).toEqual({ delivered: true, tokenRejected: false });
-    expect(requests[0].body).toEqual({ token: 'token', payload: PAYLOAD });
+    expect(requests[0].body).toEqual({ token: 'token', ...DEVICE, payload: PAYLOAD });
   });
 
   it('reports a rejected token on HTTP 410', async () => {
     const { relay } = await startRelay(410);
 
-    const result = await createRelayPushGateway(relay).send('token', PAYLOAD);
+    const result = await createRelayPushGateway(relay).send('token', PAYLOAD, DEVICE);
 
     expect(result).toEqual({ delivered: false, tokenRejected: true });
   });
@@ -90,11 +91,13 @@ describe('the push gateway', () => {
   it('does not blame the token for another failure', async () => {
     const { relay } = await startRelay(404);
 
-    await expect(createRelayPushGateway(relay).send('token', PAYLOAD)).rejects.toThrow('HTTP 404');
+    await expect(createRelayPushGateway(relay).send('token', PAYLOAD, DEVICE)).rejects.toThrow(
+      'HTTP 404',
+    );
   });
 
   it('skips the send without a relay', async () => {
-    const result = await createRelayPushGateway({ url: '' }).send('token', PAYLOAD);
+    const result = await createRelayPushGateway({ url: '' }).send('token', PAYLOAD, DEVICE);
 
     expect(result).toEqual({ delivered: false, tokenRejected: false });
   });
