@@ -7,6 +7,7 @@ export const COLLECTION = {
   CONVERSATIONS: 'conversations',
   DELETED_VACANCIES: 'deletedVacancies',
   DEVICE_TOKENS: 'deviceTokens',
+  HIDDEN_MESSAGES: 'hiddenMessages',
   HIDDEN_REPLIES: 'hiddenReplies',
   IMAGES: 'images',
   INTERVIEWS: 'interviews',

@@ -40,6 +40,8 @@ export const ERROR_CODE = {
   VACANCY_UNAVAILABLE: 'vacancy_unavailable',
   /** Params: `max`. */
   VACANCY_LIMIT: 'vacancy_limit',
+  /** Params: `max`. */
+  DRAFT_LIMIT: 'draft_limit',
   OWN_VACANCY: 'own_vacancy',
   ALREADY_RESPONDED: 'already_responded',
   /** Params: `limit`, `retryAt`. */
