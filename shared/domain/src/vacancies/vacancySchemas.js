@@ -57,6 +57,11 @@ export function isVacancyComplete(vacancy) {
   return requiredContentSchema.isValidSync(vacancy) && (vacancy.lat !== null || vacancy.hasAddress);
 }
 
+/** Input of `createVacancyDraft`. An underscore would make the id of a response ambiguous. */
+export const createVacancyDraftSchema = object({
+  vacancyId: createIdSchema().matches(/^[^_]{1,64}$/, VALIDATION_CODE.INVALID),
+});
+
 /** Input of `deleteVacancy`. */
 export const deleteVacancySchema = object({ vacancyId: createIdSchema() });
 

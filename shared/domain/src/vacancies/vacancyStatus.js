@@ -41,6 +41,12 @@ export const VACANCY_RENEWAL_WINDOW_MS = 3 * DAY_MS;
 /** Published and paused vacancies that one employer can have. */
 export const ACTIVE_VACANCY_MAX_COUNT = 10;
 
+/** Drafts that one employer can have. */
+export const VACANCY_DRAFT_MAX_COUNT = 30;
+
+/** Vacancies that one employer can create in 24 hours, deleted ones included. */
+export const VACANCY_CREATION_DAILY_LIMIT = 50;
+
 /** Terms that one employer can start in 24 hours; each one resets `publishedAt`. */
 export const VACANCY_PUBLICATION_DAILY_LIMIT = 20;
 

@@ -11,8 +11,8 @@ export const deleteVacancy = defineCallable({
     await db.runTransaction(async (transaction) => {
       const vacancy = await readOwnVacancy(transaction, reference, user.id);
       if (!vacancy) return;
-      // Responses, favourites and a moderation case outlive the vacancy under its id. The rules
-      // refuse an id that has a tombstone, so that no new vacancy inherits them.
+      // Responses, favourites and a moderation case outlive the vacancy under its id.
+      // `createVacancyDraft` refuses an id that has a tombstone, so no new vacancy inherits them.
       if (vacancy.publishedAt) {
         const tombstoneReference = db.collection(COLLECTION.DELETED_VACANCIES).doc(vacancyId);
         transaction.set(tombstoneReference, { deletedAt: new Date(clock.now()) });

@@ -12,20 +12,7 @@ import {
 } from '@podmoga/domain';
 import { readDocument } from '@podmoga/functions/core/documents.js';
 import { checkRateLimit } from '@podmoga/functions/core/rateLimits.js';
-
-async function assertActiveVacancyLimit({ db }, transaction, employerId) {
-  const { size } = await transaction.get(
-    db
-      .collection(COLLECTION.VACANCIES)
-      .where('employerId', '==', employerId)
-      .where('status', 'in', ACTIVE_VACANCY_STATUSES)
-      .limit(ACTIVE_VACANCY_MAX_COUNT)
-      .select(),
-  );
-  if (size >= ACTIVE_VACANCY_MAX_COUNT) {
-    throw new DomainError(ERROR_CODE.VACANCY_LIMIT, { max: ACTIVE_VACANCY_MAX_COUNT });
-  }
-}
+import { assertVacancyCount } from './assertVacancyCount.js';
 
 /**
  * Checks that `vacancy` can become published, and counts a new term against the daily limit.
@@ -47,7 +34,12 @@ export async function preparePublication(context, transaction, { vacancy, action
     windowMs: DAY_MS,
   });
   if (!ACTIVE_VACANCY_STATUSES.includes(vacancy.status)) {
-    await assertActiveVacancyLimit(context, transaction, user.id);
+    await assertVacancyCount(context, transaction, {
+      employerId: user.id,
+      statuses: ACTIVE_VACANCY_STATUSES,
+      max: ACTIVE_VACANCY_MAX_COUNT,
+      errorCode: ERROR_CODE.VACANCY_LIMIT,
+    });
   }
   const publicUser = await readDocument(
     context.db.collection(COLLECTION.PUBLIC_USERS).doc(user.id),

@@ -1,4 +1,4 @@
-import { buildNewVacancy, buildVacancyContent, COLLECTION, getListingPoint } from '@podmoga/domain';
+import { buildVacancyContent, COLLECTION, getListingPoint } from '@podmoga/domain';
 import {
   awaitWrite,
   callFunction,
@@ -37,7 +37,7 @@ export function createVacancyId({ firestore }) {
 }
 
 /**
- * Creates a draft or updates a vacancy, together with its private address.
+ * Writes a vacancy's content and its private address. A new vacancy is first created as a draft.
  * @param {FirebaseClient} firebase
  * @param {{userId: string, values: object}} change `values` is the result of `vacancyDraftSchema`,
  *   with `id`.
@@ -45,15 +45,11 @@ export function createVacancyId({ firestore }) {
  */
 export async function saveVacancy(firebase, { userId, values }) {
   const reference = getVacancyReference(firebase, values.id);
-  const content = { ...buildVacancyContent(values), updatedAt: serverTimestamp() };
-  const batch = writeBatch(firebase.firestore);
-
-  if (await readDocument(reference)) {
-    batch.update(reference, content);
-  } else {
-    const draft = buildNewVacancy({ employerId: userId, cityId: values.cityId });
-    batch.set(reference, { ...draft, ...content });
+  if (!(await readDocument(reference))) {
+    await callFunction(firebase, 'createVacancyDraft', { vacancyId: values.id });
   }
+  const batch = writeBatch(firebase.firestore);
+  batch.update(reference, { ...buildVacancyContent(values), updatedAt: serverTimestamp() });
   addAddressWrite(firebase, batch, { userId, addressId: values.id, text: values.address });
   await awaitWrite(batch.commit());
 }
