@@ -16,7 +16,9 @@ import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useDevicePoint } from '../hooks/useDevicePoint.js';
 import { getPinRegion } from '../mapRegions.js';
+import { DevicePointFailure } from './DevicePointFailure.js';
 import { LocationPicker } from './LocationPicker.js';
 import { PinMap } from './PinMap.js';
 
@@ -55,6 +57,53 @@ function MapPreview({ city, point, isInvalid, onPress }) {
   );
 }
 
+function NewPinButtons({ onSelect, onOpenPicker }) {
+  const { t } = useTranslation('location');
+  const { requestPoint, failure } = useDevicePoint();
+
+  async function selectDevicePoint() {
+    const devicePoint = await requestPoint();
+    if (devicePoint) onSelect(devicePoint);
+  }
+
+  return (
+    <>
+      <DevicePointFailure failure={failure} />
+      <Button
+        variant="tonal"
+        size="small"
+        icon="navigate"
+        label={t('device.myPosition')}
+        onPress={selectDevicePoint}
+      />
+      <Button
+        variant="outline"
+        size="small"
+        icon="location"
+        label={t('setPin')}
+        onPress={onOpenPicker}
+      />
+    </>
+  );
+}
+
+function PinButtons({ onRemove, onOpenPicker }) {
+  const { t } = useTranslation('location');
+  return (
+    <Row>
+      <Button
+        flex
+        variant="tonal"
+        size="small"
+        icon="location"
+        label={t('movePin')}
+        onPress={onOpenPicker}
+      />
+      <IconButton icon="trash-outline" tone="secondary" label={t('removePin')} onPress={onRemove} />
+    </Row>
+  );
+}
+
 /**
  * Edits the location of a listing: a pin, a private address, or both.
  * @param {object} props
@@ -85,24 +134,11 @@ export function LocationField({
     <Column>
       <Field error={error} hint={t('privacy')}>
         <MapPreview city={city} point={point} isInvalid={Boolean(error)} onPress={picker.open} />
-        <Row>
-          <Button
-            flex
-            variant="tonal"
-            size="small"
-            icon="location"
-            label={point ? t('movePin') : t('setPin')}
-            onPress={picker.open}
-          />
-          {point && (
-            <IconButton
-              icon="trash-outline"
-              tone="secondary"
-              label={t('removePin')}
-              onPress={() => onChangePoint(null)}
-            />
-          )}
-        </Row>
+        {point ? (
+          <PinButtons onRemove={() => onChangePoint(null)} onOpenPicker={picker.open} />
+        ) : (
+          <NewPinButtons onSelect={onChangePoint} onOpenPicker={picker.open} />
+        )}
       </Field>
       {centerDistanceKm > CITY_RADIUS_KM && (
         <Banner

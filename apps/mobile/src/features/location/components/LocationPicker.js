@@ -1,13 +1,5 @@
 import { roundPoint } from '@podmoga/domain';
-import { useAdapters } from '@podmoga/mobile/core/adapters/index.js';
-import {
-  Banner,
-  Button,
-  Column,
-  EmptyState,
-  Sheet,
-  Text,
-} from '@podmoga/mobile/core/components/index.js';
+import { Button, Column, EmptyState, Sheet, Text } from '@podmoga/mobile/core/components/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +7,12 @@ import { View } from 'react-native';
 
 import { useDevicePoint } from '../hooks/useDevicePoint.js';
 import { getPinRegion } from '../mapRegions.js';
+import { DevicePointFailure } from './DevicePointFailure.js';
 import { PinMap } from './PinMap.js';
 
 function PickerBody({ city, point, onConfirm }) {
   const { t } = useTranslation('location');
   const styles = useStyles();
-  const { system } = useAdapters();
   const { requestPoint, failure } = useDevicePoint();
   const mapRef = useRef(null);
   // Null until the user acts, so that the city centre is never saved as a location by accident.
@@ -64,19 +56,11 @@ function PickerBody({ city, point, onConfirm }) {
         </Text>
       </PinMap>
       <Column gap="sm" style={styles.footer}>
-        {failure === 'denied' && (
-          <Banner
-            tone="warning"
-            icon="location-outline"
-            message={t('picker.denied')}
-            action={{ label: t('ui:openSettings'), onPress: system.openSettings }}
-          />
-        )}
-        {failure === 'noFix' && <Banner tone="warning" message={t('picker.noFix')} />}
+        <DevicePointFailure failure={failure} />
         <Button
           variant="tonal"
           icon="navigate"
-          label={t('picker.myPosition')}
+          label={t('device.myPosition')}
           onPress={movePinToDevice}
         />
         <Button

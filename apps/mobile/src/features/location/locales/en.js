@@ -15,14 +15,16 @@ export const en = {
     hintWithoutPin:
       'Only you can see the address. Without a pin you appear only in whole-city search.',
   },
+  device: {
+    myPosition: 'I am here now',
+    denied: 'Location access is off. Find the spot on the map or allow access.',
+    noFix: 'We could not tell where you are. Turn location on or find the spot on the map.',
+  },
   picker: {
     title: 'Location',
     map: 'Map for choosing a location',
     instruction: 'Move the map until the pin is at the right building.',
-    myPosition: 'I am here now',
     confirm: 'Use this location',
-    denied: 'Location access is off. Find the spot on the map or allow access.',
-    noFix: 'We could not tell where you are. Turn location on or find the spot on the map.',
     mapFailedHint: 'Tap “I am here now”, or close the map and type the address.',
     positionFound: 'Location found',
     confirmPosition: 'Now tap “Use this location”.',
