@@ -1,3 +1,4 @@
+import { getCity, getCityDate } from '../cities/index.js';
 import { VACANCY_STATUS } from '../core/enums.js';
 import { DAY_MS } from '../core/limits.js';
 
@@ -115,4 +116,13 @@ export function isVacancyOpen(vacancy, nowMs) {
  */
 export function getVacancyRemainingDays({ expiresAt }, nowMs) {
   return Math.min(VACANCY_TERM_DAYS, Math.ceil((expiresAt - nowMs) / DAY_MS));
+}
+
+/**
+ * @param {Pick<Vacancy, 'startDate' | 'cityId'>} vacancy
+ * @param {number} nowMs
+ * @returns {string | null} `startDate`, unless that day has passed in the vacancy's city.
+ */
+export function getUpcomingStartDate({ startDate, cityId }, nowMs) {
+  return startDate !== null && startDate >= getCityDate(getCity(cityId), nowMs) ? startDate : null;
 }

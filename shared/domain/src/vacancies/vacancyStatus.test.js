@@ -1,5 +1,10 @@
 import { DAY_MS } from '../core/limits.js';
-import { getVacancyAction, getVacancyRemainingDays, isVacancyOpen } from './vacancyStatus.js';
+import {
+  getUpcomingStartDate,
+  getVacancyAction,
+  getVacancyRemainingDays,
+  isVacancyOpen,
+} from './vacancyStatus.js';
 
 const NOW_MS = Date.UTC(2027, 0, 15);
 
@@ -47,4 +52,16 @@ test.each([
   [30.1, 30],
 ])('getVacancyRemainingDays shows %d days as %d', (days, expectedDays) => {
   expect(getVacancyRemainingDays(buildVacancy('published', days), NOW_MS)).toBe(expectedDays);
+});
+
+describe('getUpcomingStartDate', () => {
+  const LATE_EVENING_MS = Date.UTC(2027, 0, 15, 20);
+
+  test.each([
+    ['2027-01-15', 'moscow', '2027-01-15'],
+    ['2027-01-15', 'almaty', null],
+    [null, 'moscow', null],
+  ])('gives for %s in %s at 20:00 UTC on that day: %s', (startDate, cityId, expectedDate) => {
+    expect(getUpcomingStartDate({ startDate, cityId }, LATE_EVENING_MS)).toBe(expectedDate);
+  });
 });

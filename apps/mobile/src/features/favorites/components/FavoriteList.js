@@ -1,4 +1,4 @@
-import { EmptyState, PagedList } from '@podmoga/mobile/core/components/index.js';
+import { Banner, EmptyState, PagedList } from '@podmoga/mobile/core/components/index.js';
 import { useListingDistance } from '@podmoga/mobile/features/search/hooks/useListingDistance.js';
 import { useResultRenderer } from '@podmoga/mobile/features/search/hooks/useResultRenderer.js';
 import { useNavigation } from '@react-navigation/native';
@@ -18,7 +18,7 @@ function FavoriteCard({ listing, renderResult }) {
 export function FavoriteList({ listingType, favoriteIds }) {
   const { t } = useTranslation('favorites');
   const navigation = useNavigation();
-  const { query, favorites } = useFavorites(listingType, favoriteIds);
+  const { query, favorites, isStoredCopy } = useFavorites(listingType, favoriteIds);
   const availableFavorites = favorites.filter(({ listing }) => listing !== null);
   const renderResult = useResultRenderer(listingType, availableFavorites);
 
@@ -29,9 +29,17 @@ export function FavoriteList({ listingType, favoriteIds }) {
       <UnavailableFavoriteCard listingType={listingType} listingId={id} />
     );
 
+  const retryAction = query.isError ? { label: t('ui:retry'), onPress: query.refetch } : undefined;
+
   return (
     <PagedList
-      query={query}
+      // A list of no ids is known to be empty without an answer from the server.
+      query={favoriteIds.length === 0 ? { ...query, data: favorites } : query}
+      header={
+        isStoredCopy && (
+          <Banner icon="time-outline" message={t('storedCopy')} action={retryAction} />
+        )
+      }
       items={favorites}
       renderItem={renderFavorite}
       empty={

@@ -4,6 +4,7 @@ export const en = {
   add: 'Add to favourites',
   remove: 'Remove from favourites',
   search: 'Go to search',
+  storedCopy: 'This is a saved copy, and details may have changed.',
   worker: {
     tab: 'Helpers',
     emptyTitle: 'No favourite helpers yet',

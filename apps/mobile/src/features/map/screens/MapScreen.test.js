@@ -3,6 +3,7 @@ import {
   createWorkerResult,
   CRITERIA,
   LOCATED_ADAPTERS,
+  splitResults,
 } from '@podmoga/mobile/features/search/testing/searchData.js';
 import { createTestAdapters, renderScreen } from '@podmoga/mobile/testing/index.js';
 import { screen, userEvent } from '@testing-library/react-native';
@@ -10,11 +11,19 @@ import { useImperativeHandle } from 'react';
 
 import { MapScreen } from './MapScreen.js';
 
-function renderMap(results, adapters) {
+function renderResultSet(resultSet, adapters) {
   return renderScreen(MapScreen, {
     adapters: { ...LOCATED_ADAPTERS, ...adapters },
-    queryData: [createResultSetEntry(CRITERIA.worker, { results })],
+    queryData: [createResultSetEntry(CRITERIA.worker, resultSet)],
   });
+}
+
+function renderMap(results, adapters) {
+  return renderResultSet({ results }, adapters);
+}
+
+function createResults(length) {
+  return Array.from({ length }, (_, index) => createWorkerResult(`worker${index}`));
 }
 
 it('opens a profile from the preview card of a pin', async () => {
@@ -26,11 +35,38 @@ it('opens a profile from the preview card of a pin', async () => {
   expect(onNavigate).toHaveBeenCalledWith('WorkerProfile', { workerId: 'worker1' });
 });
 
-it('shows the first 300 results and says so', async () => {
-  await renderMap(Array.from({ length: 301 }, (_, index) => createWorkerResult(`worker${index}`)));
+it("extends the list's first page to 300 results, and says that there are more", async () => {
+  await renderResultSet(splitResults(createResults(301), 20));
 
   expect(await screen.findByRole('button', { name: 'Здесь 300 анкет' })).toBeOnTheScreen();
   expect(screen.getByText(/^На карте первые 300 из списка/)).toBeOnTheScreen();
+});
+
+it('shows exactly 300 results without the notice', async () => {
+  await renderResultSet(splitResults(createResults(300), 20));
+
+  expect(await screen.findByRole('button', { name: 'Здесь 300 анкет' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^На карте первые/)).toBeNull();
+});
+
+it('pins the first 300 of a longer list, and leads to the list from the notice', async () => {
+  const { onNavigate } = await renderMap(createResults(320));
+  await screen.findByRole('button', { name: 'Здесь 300 анкет' });
+
+  await userEvent.press(screen.getByRole('button', { name: /^На карте первые 300/ }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Search', undefined);
+});
+
+it('continues a partial search from its notice', async () => {
+  const progress = { isPartial: true, checkedCount: 990, searchedRadiusKm: 2.47 };
+  await renderResultSet({ ...splitResults(createResults(5), 2), ...progress });
+  await screen.findByRole('button', { name: 'Здесь 2 анкеты' });
+
+  await userEvent.press(screen.getByRole('button', { name: /Искать дальше$/ }));
+
+  expect(await screen.findByRole('button', { name: 'Здесь 5 анкет' })).toBeOnTheScreen();
+  expect(screen.queryByText('Поиск ещё не закончен')).toBeNull();
 });
 
 it('leads to the list when the map crashes', async () => {

@@ -14,9 +14,10 @@ const MAX_FACT_TAG_COUNT = 2;
  * @param {import('@podmoga/domain').WorkerProfile} props.worker
  * @param {number | null} [props.distanceKm]
  * @param {() => void} props.onPress
+ * @param {import('react').ReactNode} [props.footer] Controls under the card's content.
  * @returns {import('react').ReactNode}
  */
-export function WorkerCard({ worker, distanceKm = null, onPress }) {
+export function WorkerCard({ worker, distanceKm = null, onPress, footer }) {
   const { formatDistance } = useFormat();
   const labels = useWorkerLabels(worker);
   const availabilityNote =
@@ -29,7 +30,8 @@ export function WorkerCard({ worker, distanceKm = null, onPress }) {
   return (
     <Card
       onPress={onPress}
-      corner={<FavoriteButton listingType={LISTING_TYPE.WORKER} listingId={worker.id} />}
+      corner={<FavoriteButton listingType={LISTING_TYPE.WORKER} listing={worker} />}
+      footer={footer}
     >
       <WorkerSummary worker={worker} />
       {(distanceKm !== null || facts.length > 0) && (

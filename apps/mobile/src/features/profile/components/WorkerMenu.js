@@ -35,7 +35,7 @@ export function WorkerMenu({ worker }) {
 
   return (
     <>
-      <FavoriteButton listingType={LISTING_TYPE.WORKER} listingId={worker.id} />
+      <FavoriteButton listingType={LISTING_TYPE.WORKER} listing={worker} />
       <IconButton icon="ellipsis-horizontal" label={t('common:action.more')} onPress={open} />
       <ActionSheet title={worker.displayName} actions={actions} {...sheetProps} />
     </>

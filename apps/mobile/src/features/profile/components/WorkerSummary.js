@@ -18,14 +18,14 @@ function RatingSummary({ worker: { ratingAvg, ratingCount } }) {
   const { t } = useTranslation('profile');
   const { formatRating } = useFormat();
   return (
-    <Row gap="xs">
+    <Row gap="sm">
       {ratingCount > 0 && (
-        <>
-          <Icon name="star" size={14} tone="star" />
+        <Row gap="xs">
+          <Icon inline name="star" size={14} tone="star" />
           <Text variant="label" bold>
             {formatRating(ratingAvg)}
           </Text>
-        </>
+        </Row>
       )}
       <Text variant="secondary" tone="secondary">
         {ratingCount > 0 ? t('reviewCount', { count: ratingCount }) : t('noReviews')}

@@ -1,7 +1,9 @@
+import { LISTING_TYPE, updateSearchCriteria } from '@podmoga/domain';
 import { useConfirm, useToast } from '@podmoga/mobile/core/components/index.js';
 import { useCloseScreen } from '@podmoga/mobile/core/hooks/index.js';
 import { usePublicUser, useSession } from '@podmoga/mobile/core/session/index.js';
 import { useRequestPushPermission } from '@podmoga/mobile/features/notifications/hooks/useRequestPushPermission.js';
+import { useSearchSettings } from '@podmoga/mobile/features/search/hooks/useSearchSettings.js';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveProfile, useUpdateProfile } from './useWorkerProfile.js';
@@ -20,6 +22,7 @@ export function useProfileActions(profile, { submitForm, resetForm }) {
   const { user } = useSession();
   const publicUser = usePublicUser(user.id);
   const requestPushPermission = useRequestPushPermission();
+  const { settings, setCriteria } = useSearchSettings();
   const saveMutation = useSaveProfile(profile);
   const updateMutation = useUpdateProfile();
 
@@ -45,7 +48,7 @@ export function useProfileActions(profile, { submitForm, resetForm }) {
       if (!(await confirmBadgeLoss(values))) return;
       await saveMutation.mutateAsync(values);
       await resetForm({ ...values, skillText: '' });
-      onSaved();
+      onSaved(values);
     }).catch((error) => toast.showError(error));
   }
 
@@ -53,8 +56,18 @@ export function useProfileActions(profile, { submitForm, resetForm }) {
     return saveForm(profile.published, () => toast.show(t('editor.saved')));
   }
 
+  /** A worker with one category starts the vacancy search in it, unless they have chosen one. */
+  function presetSearchCategory(categories) {
+    const { criteria } = settings;
+    const isUnset = criteria.listingType === LISTING_TYPE.VACANCY && criteria.category === null;
+    if (isUnset && categories.length === 1) {
+      setCriteria(updateSearchCriteria(criteria, { category: categories[0] }));
+    }
+  }
+
   function publish() {
-    return saveForm(true, () => {
+    return saveForm(true, ({ categories }) => {
+      if (profile.firstPublishedAt === null) presetSearchCategory(categories);
       toast.show(t('editor.published'));
       closeScreen();
       requestPushPermission();

@@ -10,6 +10,14 @@ import { saveProfile, subscribeToProfile, updateProfile } from '../services/prof
 const ADDRESS_QUERY_KEY = ['address', PROFILE_ADDRESS_ID];
 
 /**
+ * @param {string} workerId
+ * @returns {unknown[]}
+ */
+export function getWorkerProfileQueryKey(workerId) {
+  return ['workerProfile', workerId];
+}
+
+/**
  * A profile, kept current because the server changes its badge, photo and rating. The user's own
  * is also available offline.
  * @param {string} workerId
@@ -20,7 +28,7 @@ export function useWorkerProfile(workerId, { enabled = true } = {}) {
   const firebase = useFirebase();
   const { userId } = useSession();
   return useLiveQuery({
-    queryKey: ['workerProfile', workerId],
+    queryKey: getWorkerProfileQueryKey(workerId),
     subscribe: (onData, onError) => subscribeToProfile(firebase, workerId, onData, onError),
     enabled,
     meta: { persist: workerId === userId },

@@ -1,6 +1,6 @@
 import { buildNewWorkerProfile } from '@podmoga/domain';
 import { renderScreen } from '@podmoga/mobile/testing/index.js';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { WorkerProfileScreen } from './WorkerProfileScreen.js';
 
@@ -31,10 +31,30 @@ test.each([
   expect(screen.queryAllByRole('button', { name: 'Позвонить' })).toHaveLength(expectedCount);
 });
 
-test('opens the invitation for the shown worker', async () => {
-  const { onNavigate } = await renderProfile();
+test('opens the invitation for the shown worker and the vacancy that led here', async () => {
+  const params = { workerId: WORKER.id, vacancyId: 'v1' };
+  const { onNavigate } = await renderProfile({ params });
   await userEvent.press(screen.getByRole('button', { name: 'Пригласить на собеседование' }));
-  expect(onNavigate).toHaveBeenCalledWith('InterviewInvitation', { workerId: WORKER.id });
+  expect(onNavigate).toHaveBeenCalledWith('InterviewInvitation', params);
+});
+
+test('starts the conversation about the vacancy that led here', async () => {
+  const params = { workerId: WORKER.id, vacancyId: 'v1' };
+  const startConversation = jest.fn(() => ({}));
+  const { onNavigate } = await renderProfile({ params, callables: { startConversation } });
+  await userEvent.press(screen.getByRole('button', { name: 'Написать' }));
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith('ChatThread', { conversationId: 'user1_worker1' }),
+  );
+  expect(startConversation).toHaveBeenCalledWith(params);
+});
+
+test('reports the shown profile', async () => {
+  const { onNavigate } = await renderProfile();
+  await userEvent.press(screen.getByRole('button', { name: 'Ещё' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Пожаловаться' }));
+  const expectedParams = { targetType: 'profile', targetId: WORKER.id };
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('CreateReport', expectedParams));
 });
 
 test('explains the missing contact actions to a viewer who is not an employer', async () => {

@@ -31,7 +31,7 @@ export function AreaButton({ search: { city, criteria, origin }, onPress }) {
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <Icon name={ORIGIN_ICONS[origin.kind]} size={14} tone="primary" />
-      <Text variant="secondary" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text variant="secondary" tone="secondary" numberOfLines={1}>
         {area}
       </Text>
       <Icon name="chevron-down" size={14} tone="secondary" />

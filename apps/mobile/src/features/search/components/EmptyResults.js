@@ -22,7 +22,8 @@ function useNextStep({ criteria, setCriteria }) {
     return createStep('resetFilters', () => setCriteria(resetSearchFilters(criteria)));
   }
   if (!isVacancySearch) {
-    return createStep('postVacancy', () => navigation.navigate('VacancyEditor'));
+    const { category } = criteria;
+    return createStep('postVacancy', () => navigation.navigate('VacancyEditor', { category }));
   }
   if (profile?.published) return { message: t('nextStep.wait') };
   return createStep('fillInProfile', () => navigation.navigate('ProfileEditor'));

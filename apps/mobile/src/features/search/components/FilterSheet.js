@@ -4,6 +4,7 @@ import {
   getSkillLabel,
   normalizeSkill,
   resetSearchFilters,
+  SEARCH_FILTER,
   searchCriteriaSchema,
   updateSearchCriteria,
 } from '@podmoga/domain';
@@ -16,13 +17,24 @@ import { useTranslation } from 'react-i18next';
 import { getRadiusOptions } from '../radiusOptions.js';
 import { FilterField } from './FilterField.js';
 
+/** Shown ahead of the other filters, so that they are reached without scrolling. */
+const LEADING_FILTERS = [SEARCH_FILTER.CATEGORY, SEARCH_FILTER.VERIFIED_ONLY];
+
+function getOrderedFilters(criteria) {
+  const filters = getOfferedSearchFilters(criteria);
+  return [
+    ...filters.filter((filter) => LEADING_FILTERS.includes(filter)),
+    ...filters.filter((filter) => !LEADING_FILTERS.includes(filter)),
+  ];
+}
+
 function FilterFields({ criteria }) {
   const { t } = useTranslation('search');
   const editedCriteria = { ...criteria, category: useWatch({ name: 'category' }) };
   return (
     <Column gap="lg">
       <FormChips name="radiusKm" label={t('filter.radius')} options={getRadiusOptions(t)} />
-      {getOfferedSearchFilters(editedCriteria).map((filter) => (
+      {getOrderedFilters(editedCriteria).map((filter) => (
         <FilterField key={filter} filter={filter} criteria={editedCriteria} />
       ))}
     </Column>

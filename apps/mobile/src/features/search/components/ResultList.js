@@ -1,6 +1,7 @@
-import { SEARCH_ORIGIN, SEARCH_PAGE_SIZE } from '@podmoga/domain';
-import { EmptyState, PagedList } from '@podmoga/mobile/core/components/index.js';
+import { LISTING_TYPE, SEARCH_ORIGIN, SEARCH_PAGE_SIZE } from '@podmoga/domain';
+import { Column, EmptyState, PagedList } from '@podmoga/mobile/core/components/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
+import { FirstVacancyPrompt } from '@podmoga/mobile/features/vacancies/components/FirstVacancyPrompt.js';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,9 @@ import { EmptyResults } from './EmptyResults.js';
 import { OriginBanner } from './OriginBanner.js';
 import { OutdatedBanner } from './OutdatedBanner.js';
 import { ResultSummary } from './ResultSummary.js';
+
+/** The invitation to post a vacancy follows this many workers, or the last one. */
+const RESULT_COUNT_BEFORE_PROMPT = 2;
 
 const getListingId = ({ listing }) => listing.id;
 
@@ -39,7 +43,7 @@ function PartialSearchState({ listingType, searchResults: { partialProgress, que
  * @returns {import('react').ReactNode}
  */
 export function ResultList({ search, onChooseOrigin, onChooseSort }) {
-  const { listingType } = search.criteria;
+  const { listingType, category } = search.criteria;
   const isOnline = useIsOnline();
   const listRef = useRef(null);
   const [resultCount, setResultCount] = useState(SEARCH_PAGE_SIZE);
@@ -52,6 +56,17 @@ export function ResultList({ search, onChooseOrigin, onChooseSort }) {
   function refreshResults() {
     if (search.settings.originKind === SEARCH_ORIGIN.DEVICE) search.device.refreshPoint();
     return query.refetch();
+  }
+
+  function renderItem({ item, index }) {
+    const promptIndex = Math.min(RESULT_COUNT_BEFORE_PROMPT, results.length) - 1;
+    if (listingType !== LISTING_TYPE.WORKER || index !== promptIndex) return renderResult(item);
+    return (
+      <Column gap="md">
+        {renderResult(item)}
+        <FirstVacancyPrompt category={category} />
+      </Column>
+    );
   }
 
   const partialState = partialProgress && (
@@ -81,7 +96,7 @@ export function ResultList({ search, onChooseOrigin, onChooseSort }) {
       }}
       items={results}
       keyExtractor={getListingId}
-      renderItem={({ item }) => renderResult(item)}
+      renderItem={renderItem}
       onEndReached={() => hasMore && setResultCount(resultCount + SEARCH_PAGE_SIZE)}
       header={header}
       empty={partialState ?? <EmptyResults search={search} />}

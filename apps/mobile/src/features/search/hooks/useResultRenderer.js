@@ -1,9 +1,9 @@
 import { LISTING_TYPE } from '@podmoga/domain';
 import { useRespondedVacancyIds } from '@podmoga/mobile/features/responses/hooks/useRespondedVacancyIds.js';
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { ResultCard } from '../components/ResultCard.js';
+import { useOpenListing } from './useOpenListing.js';
 
 /** @typedef {import('@podmoga/domain').SearchResult} SearchResult */
 
@@ -15,18 +15,17 @@ import { ResultCard } from '../components/ResultCard.js';
  * @returns {(result: SearchResult) => import('react').ReactElement}
  */
 export function useResultRenderer(listingType, results, onBeforeOpen) {
-  const navigation = useNavigation();
+  const openListing = useOpenListing(listingType);
   const isVacancy = listingType === LISTING_TYPE.VACANCY;
   const respondedIds = useRespondedVacancyIds(
     isVacancy ? results.map(({ listing }) => listing.id) : [],
   );
-  const openListing = useCallback(
-    (listingId) => {
+  const openResult = useCallback(
+    (listing) => {
       onBeforeOpen?.();
-      if (isVacancy) navigation.navigate('VacancyDetail', { vacancyId: listingId });
-      else navigation.navigate('WorkerProfile', { workerId: listingId });
+      openListing(listing);
     },
-    [navigation, isVacancy, onBeforeOpen],
+    [openListing, onBeforeOpen],
   );
 
   return function renderResult(result) {
@@ -35,7 +34,7 @@ export function useResultRenderer(listingType, results, onBeforeOpen) {
         listingType={listingType}
         result={result}
         hasResponded={respondedIds.has(result.listing.id)}
-        onOpen={openListing}
+        onOpen={openResult}
       />
     );
   };

@@ -11,13 +11,18 @@ import {
   createWorkerResult,
   CRITERIA,
   LOCATED_ADAPTERS,
+  splitResults,
 } from '../testing/searchData.js';
 import { SearchScreen } from './SearchScreen.js';
 
 const UNFINISHED_SEARCH = { continuation: {}, totalCount: null };
+const PARTIAL_PROGRESS = { isPartial: true, checkedCount: 990, searchedRadiusKm: 2.47 };
 
-function renderWorkerSearch(resultSet, options) {
-  const queryData = [createResultSetEntry(CRITERIA.worker, resultSet)];
+function renderWorkerSearch(resultSet, { hasVacancies = true, ...options } = {}) {
+  const queryData = [
+    createResultSetEntry(CRITERIA.worker, resultSet),
+    [['hasVacancies'], hasVacancies],
+  ];
   return renderScreen(SearchScreen, { adapters: LOCATED_ADAPTERS, queryData, ...options });
 }
 
@@ -40,12 +45,52 @@ it('shows no total while it is unknown', async () => {
 });
 
 it('reports a partial search as unfinished, never as empty', async () => {
-  const progress = { isPartial: true, checkedCount: 990, searchedRadiusKm: 2.47 };
-  await renderWorkerSearch({ results: [], ...UNFINISHED_SEARCH, ...progress });
+  await renderWorkerSearch({ results: [], ...UNFINISHED_SEARCH, ...PARTIAL_PROGRESS });
 
   expect(await screen.findByText(/990 анкет.*2,4 км/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Искать дальше' })).toBeOnTheScreen();
   expect(screen.queryByText(/никого/)).toBeNull();
+});
+
+it('appends the matches of a continued search, and then shows the total', async () => {
+  const results = [
+    createWorkerResult('worker1'),
+    createWorkerResult('worker2', { displayName: 'Нина' }),
+  ];
+  await renderWorkerSearch({ ...splitResults(results, 1), ...PARTIAL_PROGRESS });
+  const continueButton = await screen.findByRole('button', { name: 'Искать дальше' });
+  expect(screen.queryByText('Нина')).toBeNull();
+
+  await userEvent.press(continueButton);
+
+  expect(await screen.findByText('Найдено 2')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^(Марина|Нина)$/).map(({ children }) => children[0])).toEqual([
+    'Марина',
+    'Нина',
+  ]);
+  expect(screen.queryByText('Поиск ещё не закончен')).toBeNull();
+});
+
+it('reports nobody only once a continued search has finished', async () => {
+  await renderWorkerSearch({ ...splitResults([], 0), ...PARTIAL_PROGRESS });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Искать дальше' }));
+
+  expect(await screen.findByText('В радиусе 5 км пока никого')).toBeOnTheScreen();
+});
+
+it.each([
+  [false, 1],
+  [true, 0],
+])('with hasVacancies %s shows %i invitations to post one', async (hasVacancies, expectedCount) => {
+  const results = ['worker1', 'worker2', 'worker3'].map((id) => createWorkerResult(id));
+  await renderWorkerSearch({ results }, { hasVacancies });
+
+  await screen.findAllByText('Марина');
+
+  expect(screen.queryAllByRole('button', { name: 'Разместить вакансию' })).toHaveLength(
+    expectedCount,
+  );
 });
 
 it('shows the stored copy offline with its age, without expired or blocked listings', async () => {
@@ -140,11 +185,10 @@ it('keeps the filter sheet open with an error for an unreadable amount', async (
 });
 
 it('keeps a partial search and offers a retry when continuing it fails', async () => {
-  const progress = { isPartial: true, checkedCount: 990, searchedRadiusKm: 2.47 };
   await renderWorkerSearch({
     results: [createWorkerResult('worker1')],
     ...UNFINISHED_SEARCH,
-    ...progress,
+    ...PARTIAL_PROGRESS,
   });
 
   await userEvent.press(await screen.findByRole('button', { name: 'Искать дальше' }));

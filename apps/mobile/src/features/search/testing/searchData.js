@@ -61,3 +61,19 @@ export function createResultSetEntry(criteria, fields) {
   };
   return [['search', 'results', criteria, []], { ...finishedSearch, ...fields }];
 }
+
+/**
+ * @param {import('@podmoga/domain').SearchResult[]} results The whole result set.
+ * @param {number} returnedCount
+ * @returns {object} Fields for `createResultSetEntry`: the first `returnedCount` results, and a
+ *   continuation that gives the others without a read.
+ */
+export function splitResults(results, returnedCount) {
+  const continuation = {
+    scans: [],
+    pendingResults: results.slice(returnedCount),
+    matchedIds: results.map(({ listing }) => listing.id),
+    checkedCount: results.length,
+  };
+  return { results: results.slice(0, returnedCount), continuation, totalCount: null };
+}

@@ -64,7 +64,7 @@ export function PublicVacancyView({ vacancy }) {
       title={t('detail.title')}
       actions={
         <>
-          <FavoriteButton listingType={LISTING_TYPE.VACANCY} listingId={vacancy.id} />
+          <FavoriteButton listingType={LISTING_TYPE.VACANCY} listing={vacancy} />
           <VacancyMenu actions={menuActions} />
         </>
       }

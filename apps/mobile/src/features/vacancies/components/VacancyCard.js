@@ -19,7 +19,7 @@ export function VacancyCard({ vacancy, distanceKm, hasResponded = false, onPress
   return (
     <Card
       onPress={onPress}
-      corner={<FavoriteButton listingType={LISTING_TYPE.VACANCY} listingId={vacancy.id} />}
+      corner={<FavoriteButton listingType={LISTING_TYPE.VACANCY} listing={vacancy} />}
     >
       <VacancyHeading vacancy={vacancy} hasCorner />
       <VacancyTags vacancy={vacancy} distanceKm={distanceKm} />

@@ -43,17 +43,18 @@ function RestoredDraftBanner({ onDiscard }) {
 /**
  * The vacancy editor. A draft goes through the preview to publication; a vacancy past that stage
  * is saved in place and must stay complete.
- * @param {{vacancy: object | null}} props The result of `readEditableVacancy`; `null` for a new one.
+ * @param {{vacancy: object | null, initialCategory?: string | null}} props `vacancy` is the result
+ *   of `readEditableVacancy`, or `null` for a new one.
  * @returns {import('react').ReactNode}
  */
-export function VacancyForm({ vacancy }) {
+export function VacancyForm({ vacancy, initialCategory }) {
   const { t } = useTranslation('vacancies');
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const toast = useToast();
   const isOnline = useIsOnline();
   const requestPushPermission = useRequestPushPermission();
-  const editor = useVacancyForm(vacancy);
+  const editor = useVacancyForm(vacancy, initialCategory);
   const preview = useDisclosure();
   const [previewValues, setPreviewValues] = useState(null);
   const [isPublished, setIsPublished] = useState(false);

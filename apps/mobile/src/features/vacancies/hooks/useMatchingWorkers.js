@@ -2,6 +2,7 @@ import {
   AVAILABILITY,
   buildSearchCriteria,
   getListingPoint,
+  getUpcomingStartDate,
   LISTING_TYPE,
   SCHEDULE,
 } from '@podmoga/domain';
@@ -13,7 +14,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 const MATCH_RADIUS_KM = 25;
 const PERMANENT_SCHEDULES = [SCHEDULE.FULL_TIME, SCHEDULE.ROTATION];
 
-function buildMatchCriteria(vacancy) {
+function buildMatchCriteria(vacancy, nowMs) {
   const origin = getListingPoint(vacancy);
   return buildSearchCriteria({
     listingType: LISTING_TYPE.WORKER,
@@ -21,6 +22,7 @@ function buildMatchCriteria(vacancy) {
     origin,
     radiusKm: origin ? MATCH_RADIUS_KM : null,
     category: vacancy.category,
+    availableBy: getUpcomingStartDate(vacancy, nowMs),
     availabilities: PERMANENT_SCHEDULES.includes(vacancy.schedule)
       ? [AVAILABILITY.LOOKING]
       : [AVAILABILITY.LOOKING, AVAILABILITY.SIDE_JOBS],
@@ -28,14 +30,15 @@ function buildMatchCriteria(vacancy) {
 }
 
 /**
- * Available workers of the vacancy's category, nearest first. Without a pin it searches the city.
+ * Workers of the vacancy's category who are available by its start date, nearest first. Without
+ * a pin it searches the city.
  * @param {import('@podmoga/domain').Vacancy} vacancy
  * @returns {import('@tanstack/react-query').UseInfiniteQueryResult} `data` is the search results.
  */
 export function useMatchingWorkers(vacancy) {
   const firebase = useFirebase();
   const viewer = useSearchViewer();
-  const criteria = buildMatchCriteria(vacancy);
+  const criteria = buildMatchCriteria(vacancy, viewer.nowMs);
   return useInfiniteQuery({
     queryKey: ['search', 'matchingWorkers', criteria, viewer.blockedUserIds],
     queryFn: ({ pageParam }) =>

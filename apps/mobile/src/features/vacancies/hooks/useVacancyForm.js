@@ -21,9 +21,10 @@ function getFormValues(vacancy) {
  * The editor's form. Edits are kept on the device until they are saved, together with the
  * vacancy's id, so that a retry after a restart creates no duplicate.
  * @param {object | null} vacancy The result of `readEditableVacancy`, or `null` for a new one.
+ * @param {string | null} [initialCategory] The category that a new vacancy starts with.
  * @returns {object} `submitDraft` and `submitComplete` are `handleSubmit` with either schema.
  */
-export function useVacancyForm(vacancy) {
+export function useVacancyForm(vacancy, initialCategory) {
   const firebase = useFirebase();
   const { city } = useSession();
   const saving = useSaveVacancy();
@@ -31,7 +32,12 @@ export function useVacancyForm(vacancy) {
   const [storedId, setStoredId] = useState(vacancy?.id ?? null);
   const [defaultValues] = useState(() =>
     getFormValues(
-      vacancy ?? { id: createVacancyId(firebase), cityId: city.id, budgetUnit: BUDGET_UNIT.HOUR },
+      vacancy ?? {
+        id: createVacancyId(firebase),
+        cityId: city.id,
+        category: initialCategory,
+        budgetUnit: BUDGET_UNIT.HOUR,
+      },
     ),
   );
   const schemaRef = useRef(completeVacancySchema);

@@ -10,13 +10,21 @@ import {
 
 /**
  * @param {string} vacancyId
+ * @returns {unknown[]}
+ */
+export function getVacancyQueryKey(vacancyId) {
+  return ['vacancy', vacancyId];
+}
+
+/**
+ * @param {string} vacancyId
  * @returns {import('@tanstack/react-query').UseQueryResult} The live vacancy; `null` when the user
  *   can no longer read it.
  */
 export function useVacancy(vacancyId) {
   const firebase = useFirebase();
   return useLiveQuery({
-    queryKey: ['vacancy', vacancyId],
+    queryKey: getVacancyQueryKey(vacancyId),
     subscribe: (onData, onError) => subscribeToVacancy(firebase, vacancyId, onData, onError),
     meta: { persist: true },
   });
@@ -31,7 +39,7 @@ export function useEditableVacancy(vacancyId) {
   const firebase = useFirebase();
   const { userId } = useSession();
   return useQuery({
-    queryKey: ['vacancy', vacancyId, 'editable'],
+    queryKey: [...getVacancyQueryKey(vacancyId), 'editable'],
     queryFn: () => readEditableVacancy(firebase, { userId, vacancyId }),
     gcTime: 0,
   });
@@ -48,4 +56,25 @@ export function useMyVacancies() {
     subscribe: (options, onData, onError) =>
       subscribeToMyVacancies(firebase, { ...options, userId }, onData, onError),
   });
+}
+
+/**
+ * @returns {boolean | undefined} Whether the user has a vacancy in any status; `undefined` until
+ *   that is known.
+ */
+export function useHasVacancies() {
+  const firebase = useFirebase();
+  const { userId } = useSession();
+  const { data } = useLiveQuery({
+    queryKey: ['hasVacancies'],
+    subscribe: (onData, onError) =>
+      subscribeToMyVacancies(
+        firebase,
+        { userId, itemLimit: 1 },
+        (vacancies) => onData(vacancies.length > 0),
+        onError,
+      ),
+    meta: { persist: true },
+  });
+  return data;
 }

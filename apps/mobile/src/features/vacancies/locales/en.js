@@ -67,6 +67,10 @@ export const en = {
     emptyTitle: 'Tell us what help you need',
     emptyMessage: 'It takes a minute with a template. Helpers who live nearby will respond.',
   },
+  prompt: {
+    title: 'No time to search?',
+    message: 'Describe the job in a minute, and helpers nearby will come to you.',
+  },
   editor: {
     newTitle: 'New vacancy',
     editTitle: 'Vacancy',

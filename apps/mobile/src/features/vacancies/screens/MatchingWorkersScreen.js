@@ -1,3 +1,4 @@
+import { LISTING_TYPE } from '@podmoga/domain';
 import {
   Banner,
   Button,
@@ -6,12 +7,39 @@ import {
   QueryBoundary,
   Screen,
 } from '@podmoga/mobile/core/components/index.js';
+import { useOpenConversation } from '@podmoga/mobile/features/chat/hooks/useOpenConversation.js';
 import { WorkerCard } from '@podmoga/mobile/features/profile/components/WorkerCard.js';
+import { useOpenListing } from '@podmoga/mobile/features/search/hooks/useOpenListing.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { VacancyUnavailableState } from '../components/VacancyUnavailableState.js';
 import { useMatchingWorkers } from '../hooks/useMatchingWorkers.js';
 import { useVacancy } from '../hooks/useVacancyQueries.js';
+
+function MatchingWorkerCard({ result: { listing, distanceKm }, vacancy }) {
+  const { t } = useTranslation('vacancies');
+  const openProfile = useOpenListing(LISTING_TYPE.WORKER);
+  const openConversation = useOpenConversation();
+  const vacancyId = vacancy.id;
+  return (
+    <WorkerCard
+      worker={listing}
+      // Without a pin the search measures from the city centre, which is not the workplace.
+      distanceKm={vacancy.lat === null ? null : distanceKm}
+      onPress={() => openProfile(listing, { vacancyId })}
+      footer={
+        <Button
+          variant="tonal"
+          size="small"
+          icon="chatbubble"
+          label={t('profile:view.write')}
+          accessibilityHint={listing.displayName}
+          onPress={() => openConversation({ workerId: listing.id, vacancyId })}
+        />
+      }
+    />
+  );
+}
 
 function MatchingWorkerList({ vacancy, header }) {
   const { t } = useTranslation('vacancies');
@@ -43,16 +71,7 @@ function MatchingWorkerList({ vacancy, header }) {
       items={query.data}
       header={header}
       keyExtractor={({ listing }) => listing.id}
-      renderItem={({ item: { listing, distanceKm } }) => (
-        <WorkerCard
-          worker={listing}
-          // Without a pin the search measures from the city centre, which is not the workplace.
-          distanceKm={vacancy.lat === null ? null : distanceKm}
-          onPress={() =>
-            navigation.navigate('WorkerProfile', { workerId: listing.id, vacancyId: vacancy.id })
-          }
-        />
-      )}
+      renderItem={({ item }) => <MatchingWorkerCard result={item} vacancy={vacancy} />}
       empty={emptyState}
     />
   );

@@ -33,7 +33,7 @@ export function MyItemsScreen({ navigation }) {
       <ChipRow>
         {renderLink('Favorites', 'heart-outline', t('myItems.favorites'))}
         {isWorker && renderLink('MyReviews', 'star-outline', t('myItems.reviews'))}
-        {renderLink('SavedSearches', 'notifications-outline', t('myItems.savedSearches'))}
+        {renderLink('SavedSearches', 'bookmark-outline', t('myItems.savedSearches'))}
       </ChipRow>
       <List header={header} />
     </Screen>

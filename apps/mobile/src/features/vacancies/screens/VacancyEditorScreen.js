@@ -16,11 +16,12 @@ function StoredVacancyEditor({ vacancyId }) {
 }
 
 /**
- * Edits the vacancy `vacancyId`, or a new one without it.
- * @param {{route: {params?: {vacancyId?: string}}}} props
+ * Edits the vacancy `vacancyId`, or without it a new one that starts with `category`.
+ * @param {{route: {params?: {vacancyId?: string, category?: string | null}}}} props
  * @returns {import('react').ReactNode}
  */
 export function VacancyEditorScreen({ route }) {
-  const vacancyId = route.params?.vacancyId;
-  return vacancyId ? <StoredVacancyEditor vacancyId={vacancyId} /> : <VacancyForm vacancy={null} />;
+  const { vacancyId, category } = route.params ?? {};
+  if (vacancyId) return <StoredVacancyEditor vacancyId={vacancyId} />;
+  return <VacancyForm vacancy={null} initialCategory={category} />;
 }
