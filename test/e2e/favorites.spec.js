@@ -1,3 +1,4 @@
+import { reloadOffline } from './steps/search.js';
 import { openMyItems } from './steps/vacancies.js';
 import { expect, test } from './support/index.js';
 
@@ -64,4 +65,25 @@ test('a worker sees that a favourite vacancy has closed, and removes it', async 
   await getRemoveButton(page).click();
 
   await expect(page.getByText('В избранном пока нет вакансий')).toBeVisible();
+});
+
+test('a worker hearted in the search opens from the favourites offline after a restart', async ({
+  factories,
+  openApp,
+  setOffline,
+}) => {
+  const worker = await factories.createWorker({ displayName: 'Марина' });
+  const page = await openApp({ user: await factories.createEmployer() });
+  await getAddButton(page).click();
+  await page.waitForFunction(
+    (storedIds) => Object.values(localStorage).join().includes(storedIds),
+    `"data":["${worker.id}"]`,
+  );
+
+  await reloadOffline(page, setOffline);
+  await openFavorites(page);
+
+  await expect(page.getByText('Это сохранённая копия')).toBeVisible();
+  await page.getByRole('button', { name: /Марина/ }).click();
+  await expect(page.getByText(worker.profile.about)).toBeVisible();
 });

@@ -1,7 +1,10 @@
 import { DAY_MS } from '@podmoga/domain';
+import { getMessage, sendMessage } from './steps/chat.js';
+import { choosePinAtDevice } from './steps/profile.js';
 import {
   chooseVacancyAction,
   openMyItems,
+  openVacancy,
   openVacancyEditor,
   publishVacancy,
 } from './steps/vacancies.js';
@@ -27,6 +30,82 @@ test('publishes from a template and shows matching workers at once', async ({
   await expect(
     page.getByRole('button', { name: /Няня на вечер.*1\s500\s₽.*Опубликована.*30 дней/ }),
   ).toBeVisible();
+});
+
+test('goes from the search to a message to a worker who is free by the start date', async ({
+  db,
+  factories,
+  openApp,
+}) => {
+  const nextYear = new Date().getFullYear() + 1;
+  await factories.createWorker({ displayName: 'Марина' });
+  await factories.createWorker({
+    displayName: 'Нина',
+    profile: { availableFrom: `${nextYear}-03-01` },
+  });
+  const employer = await factories.createEmployer();
+  const page = await openApp({ user: employer });
+  await page.getByRole('button', { name: 'Няни' }).click();
+
+  await page.getByRole('button', { name: 'Разместить вакансию' }).click();
+  await page.getByRole('button', { name: 'Шаблон: Няня на вечер' }).click();
+  await page.getByRole('textbox', { name: 'Оплата' }).fill('600');
+  await page.getByRole('button', { name: /^Дата начала/ }).click();
+  await page.getByRole('dialog').locator('input').fill(`${nextYear}-02-01`);
+  await page.getByRole('button', { name: 'Готово' }).click();
+  await choosePinAtDevice(page);
+  await page.getByRole('button', { name: 'Просмотр' }).click();
+  await page.getByRole('button', { name: 'Опубликовать' }).click();
+  await expect(page.getByRole('button', { name: 'Написать' })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: 'Марина' })).toBeVisible();
+  await page.getByRole('button', { name: 'Написать' }).click();
+  await sendMessage(page, 'Сможете выйти в понедельник?');
+
+  await expect(getMessage(page, 'Сможете выйти в понедельник?')).toBeVisible();
+  const { docs } = await db.collection('vacancies').where('employerId', '==', employer.id).get();
+  expect(docs.map((snapshot) => snapshot.get('startDate'))).toEqual([`${nextYear}-02-01`]);
+});
+
+test("a retry after the function's answer was lost saves one draft", async ({
+  consoleErrors,
+  db,
+  factories,
+  openApp,
+}) => {
+  consoleErrors.allow(/net::ERR_FAILED/);
+  const employer = await factories.createEmployer();
+  const page = await openApp({ user: employer });
+  await openVacancyEditor(page);
+  await page.getByRole('textbox', { name: 'Название' }).fill('Няня на лето');
+  await page.route('**/createVacancyDraft', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await page.getByRole('button', { name: 'В черновики' }).click();
+  await expect(page.getByText('Нет связи с сервером')).toBeVisible();
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'В черновики' }).click();
+
+  await expect(page.getByRole('button', { name: /Няня на лето.*Черновик/ })).toBeVisible();
+  const { size } = await db.collection('vacancies').where('employerId', '==', employer.id).get();
+  expect(size).toBe(1);
+});
+
+test('blocking an employer from a vacancy removes it from the search', async ({
+  factories,
+  openApp,
+}) => {
+  const vacancy = await factories.createVacancy(await factories.createEmployer());
+  const page = await openApp({ user: await factories.createWorker() });
+  await openVacancy(page, vacancy.title);
+
+  await chooseVacancyAction(page, 'Заблокировать');
+  await page.getByRole('button', { name: 'Заблокировать' }).click();
+
+  await expect(page.getByText('Вы заблокировали этого работодателя')).toBeVisible();
+  await page.getByRole('button', { name: 'Назад' }).click();
+  await expect(page.getByText('В радиусе 5 км пока нет вакансий')).toBeVisible();
 });
 
 test('keeps unsaved text after a restart, then saves it as a draft', async ({

@@ -7,8 +7,10 @@ import {
   subscribeToMyVacancies,
 } from '@podmoga/mobile/features/vacancies/services/vacancyService.js';
 import { setUpBackend } from '@podmoga/test/support/backend.js';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
-const { createClient, createEmployer, createVacancy, db, readDocument } = setUpBackend();
+const { callFunction, createClient, createEmployer, createVacancy, db, readDocument } =
+  setUpBackend();
 
 const TYPED_VALUES = {
   title: 'Няня на вечер',
@@ -59,6 +61,32 @@ it('creates no duplicate when publication is repeated', async () => {
     await setVacancyStatus(firebase, { vacancyId: values.id, status: 'published' });
   }
   expect((await db.collection('vacancies').get()).size).toBe(1);
+});
+
+describe('an interrupted first save', () => {
+  async function readStoredTitles() {
+    const { docs } = await db.collection('vacancies').get();
+    return docs.map((snapshot) => snapshot.get('title'));
+  }
+
+  it('stores nothing while Firestore is unreachable, and one vacancy on the retry', async () => {
+    await disableNetwork(firebase.firestore);
+    await expect(saveValues(values)).rejects.toMatchObject({ code: 'network' });
+    expect(await readStoredTitles()).toEqual([]);
+
+    await enableNetwork(firebase.firestore);
+    await saveValues(values);
+
+    expect(await readStoredTitles()).toEqual([values.title]);
+  });
+
+  it('fills in the empty draft that the earlier attempt created', async () => {
+    await callFunction('createVacancyDraft', { vacancyId: values.id }, employer);
+
+    await saveValues(values);
+
+    expect(await readStoredTitles()).toEqual([values.title]);
+  });
 });
 
 it('saves an empty draft', async () => {
