@@ -87,6 +87,7 @@ const CASE_BY_NAME = {
     }),
   },
 
+  createVacancyDraft: { ...AS_EMPLOYER, buildInput: () => ({ vacancyId: 'draft1' }) },
   setVacancyStatus: {
     ...AS_EMPLOYER,
     buildInput: ({ vacancy }) => ({ vacancyId: vacancy.id, status: 'paused' }),
