@@ -51,9 +51,12 @@ function PickerBody({ city, point, onConfirm }) {
         onRegionChange={(region, { isGesture }) => isGesture && setChosenPoint(region)}
         fallback={fallback}
       >
-        <Text variant="secondary" style={styles.instruction}>
-          {t('picker.instruction')}
-        </Text>
+        {/* A failure's banner shortens the map, where this text would cover the pin. */}
+        {failure === null && (
+          <Text variant="secondary" style={styles.instruction}>
+            {t('picker.instruction')}
+          </Text>
+        )}
       </PinMap>
       <Column gap="sm" style={styles.footer}>
         <DevicePointFailure failure={failure} />

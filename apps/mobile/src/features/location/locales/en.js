@@ -4,7 +4,7 @@ export const en = {
   setPin: 'Mark on the map',
   movePin: 'Change location',
   removePin: 'Remove the pin',
-  privacy: 'Others see only the distance and an approximate spot, to within 100 m.',
+  privacy: 'Others see only the distance and an approximate spot, to within 100\u00A0m.',
   currencyChanged: 'This city uses another currency. Enter the pay again.',
   farFromCity: 'The pin is {{distance}} from the centre of {{city}}. Check the pin and the city.',
   mapFailed: 'The map did not load',

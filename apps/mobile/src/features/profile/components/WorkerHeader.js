@@ -7,6 +7,7 @@ import {
   Text,
   Touchable,
   useDisclosure,
+  useIsLargeFont,
   VerifiedBadge,
 } from '@podmoga/mobile/core/components/index.js';
 import { useImageUrl } from '@podmoga/mobile/core/firebase/hooks.js';
@@ -58,14 +59,16 @@ export function WorkerHeader({ worker, distance }) {
   const labels = useWorkerLabels(worker);
   const { open, sheetProps } = useDisclosure();
   const isLongName = worker.displayName.length > LARGE_NAME_MAX_LENGTH;
+  const isLargeFont = useIsLargeFont();
+  const Identity = isLargeFont ? Column : Row;
   const photoUri = getImageUrl(worker.photoUrl);
   return (
     <>
-      <Row gap="lg">
+      <Identity gap="lg" align={isLargeFont ? 'flex-start' : 'center'}>
         <Touchable aria-label={t('view.openPhoto')} disabled={!photoUri} onPress={open}>
           <Avatar uri={photoUri} name={worker.displayName} size={104} />
         </Touchable>
-        <Column gap="xs" flex>
+        <Column gap="xs" flex={!isLargeFont}>
           <Text role="heading" variant={isLongName ? 'cardTitle' : 'title'} bold>
             {labels.nameWithAge}
           </Text>
@@ -74,7 +77,7 @@ export function WorkerHeader({ worker, distance }) {
           </Text>
           {worker.verified && <VerifiedBadge labelled />}
         </Column>
-      </Row>
+      </Identity>
       <WorkerStats worker={worker} experience={labels.experience} distance={distance} />
       <ImageViewer uri={photoUri} title={worker.displayName} {...sheetProps} />
     </>

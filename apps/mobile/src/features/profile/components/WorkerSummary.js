@@ -5,6 +5,7 @@ import {
   Icon,
   Row,
   Text,
+  useIsLargeFont,
   VerifiedBadge,
 } from '@podmoga/mobile/core/components/index.js';
 import { useImageUrl } from '@podmoga/mobile/core/firebase/hooks.js';
@@ -34,44 +35,58 @@ function RatingSummary({ worker: { ratingAvg, ratingCount } }) {
   );
 }
 
+function WorkerFacts({ worker, labels }) {
+  const { t } = useTranslation('profile');
+  const { formatPay } = useFormat();
+  const experience = labels.experience && t('experienceOf', { years: labels.experience });
+  return (
+    <Column gap="xs">
+      <Text variant="secondary" tone="secondary" numberOfLines={2}>
+        {[labels.categories, experience].filter(Boolean).join(' · ')}
+      </Text>
+      <Row wrap justify="space-between" style={styles.figures}>
+        <RatingSummary worker={worker} />
+        {worker.hourlyRate !== null && (
+          <Text variant="bodyStrong" bold>
+            {formatPay(worker.hourlyRate, worker.currency, BUDGET_UNIT.HOUR, 'short')}
+          </Text>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
 /**
- * The top of a card: a worker's photo, name, categories, rating and rate.
+ * The top of a card: a worker's photo, name, categories, rating and rate. With a large font only
+ * the name stays beside the photo.
  * @param {{worker: import('@podmoga/domain').WorkerProfile}} props
  * @returns {import('react').ReactNode}
  */
 export function WorkerSummary({ worker }) {
-  const { t } = useTranslation('profile');
-  const { formatPay } = useFormat();
   const getImageUrl = useImageUrl();
+  const isLargeFont = useIsLargeFont();
   const labels = useWorkerLabels(worker);
-  const experience = labels.experience && t('experienceOf', { years: labels.experience });
+  const facts = <WorkerFacts worker={worker} labels={labels} />;
   return (
-    <Row gap="md" align="flex-start">
-      <Avatar
-        uri={getImageUrl(worker.photoUrl, { thumbnail: true })}
-        name={worker.displayName}
-        size={72}
-      />
-      <Column gap="xs" flex>
-        <Row gap="xs" style={styles.name}>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {labels.nameWithAge}
-          </Text>
-          {worker.verified && <VerifiedBadge />}
-        </Row>
-        <Text variant="secondary" tone="secondary" numberOfLines={2}>
-          {[labels.categories, experience].filter(Boolean).join(' · ')}
-        </Text>
-        <Row wrap justify="space-between" style={styles.figures}>
-          <RatingSummary worker={worker} />
-          {worker.hourlyRate !== null && (
-            <Text variant="bodyStrong" bold>
-              {formatPay(worker.hourlyRate, worker.currency, BUDGET_UNIT.HOUR, 'short')}
+    <Column gap="sm">
+      <Row gap="md" align={isLargeFont ? 'center' : 'flex-start'}>
+        <Avatar
+          uri={getImageUrl(worker.photoUrl, { thumbnail: true })}
+          name={worker.displayName}
+          size={isLargeFont ? 56 : 72}
+        />
+        <Column gap="xs" flex>
+          <Row gap="xs" style={styles.name}>
+            <Text variant="cardTitle" numberOfLines={2}>
+              {labels.nameWithAge}
             </Text>
-          )}
-        </Row>
-      </Column>
-    </Row>
+            {worker.verified && <VerifiedBadge />}
+          </Row>
+          {!isLargeFont && facts}
+        </Column>
+      </Row>
+      {isLargeFont && facts}
+    </Column>
   );
 }
 

@@ -23,6 +23,11 @@ export function MyItemsScreen({ navigation }) {
 
   const header = (
     <>
+      <ChipRow wrap>
+        {renderLink('Favorites', 'heart-outline', t('myItems.favorites'))}
+        {isWorker && renderLink('MyReviews', 'star-outline', t('myItems.reviews'))}
+        {renderLink('SavedSearches', 'bookmark-outline', t('myItems.savedSearches'))}
+      </ChipRow>
       {isWorker ? <MyProfileCard /> : null}
       <UpcomingInterviews />
     </>
@@ -30,11 +35,6 @@ export function MyItemsScreen({ navigation }) {
 
   return (
     <Screen large title={t('myItems.title')}>
-      <ChipRow>
-        {renderLink('Favorites', 'heart-outline', t('myItems.favorites'))}
-        {isWorker && renderLink('MyReviews', 'star-outline', t('myItems.reviews'))}
-        {renderLink('SavedSearches', 'bookmark-outline', t('myItems.savedSearches'))}
-      </ChipRow>
       <List header={header} />
     </Screen>
   );
