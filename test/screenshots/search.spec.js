@@ -23,6 +23,14 @@ async function waitForSheet(page, t) {
   await getButton(page.getByRole('dialog'), t('ui:close')).click({ trial: true });
 }
 
+/** Advances the page's clock past the request timeouts. */
+async function advanceUntilFailure(page, t) {
+  await expect(async () => {
+    await page.clock.fastForward('00:21');
+    await expect(getButton(page, t('ui:retry'))).toBeVisible({ timeout: 300 });
+  }).toPass();
+}
+
 test('worker search and its sheets', async ({ openApp, setOffline, t }) => {
   const page = await openApp({ user: TEST_LOGINS.employer });
   await getButton(page, t('common:categoryPlural.nanny')).click();
@@ -52,6 +60,9 @@ test('worker search and its sheets', async ({ openApp, setOffline, t }) => {
   await setOffline(page, true);
   await expect(page.getByText(t('ui:offline.banner'))).toBeVisible();
   await captureScreen(page, 'search-offline');
+  await openMap(page);
+  await captureScreen(page, 'map-offline');
+  await page.getByRole('tab', { name: t('common:tab.Search') }).click();
   await getButton(page, t('search:filter.reset')).click();
   await getButton(page, t('common:categoryPlural.cook')).click();
   await expect(page.getByText(t('ui:offline.message'))).toBeVisible();
@@ -78,12 +89,20 @@ test('vacancy search and map without location', async ({ openApp, t }) => {
 test('search while loading', async ({ openApp, t }) => {
   const page = await openApp({ user: TEST_LOGINS.employer });
   await waitForCards(page);
+  await page.clock.install();
   // Requests to Firestore stay unanswered.
   await page.route(`http://${process.env.FIRESTORE_EMULATOR_HOST}/**`, () => {});
   await getButton(page, t('common:categoryPlural.nanny')).click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'search-loading');
-  await expect(getButton(page, t('ui:retry'))).toBeVisible({ timeout: 60_000 });
+  await openMap(page);
+  await expect(page.getByText(t('map:loading'))).toBeVisible();
+  await captureScreen(page, 'map-loading');
+
+  await advanceUntilFailure(page, t);
+  await captureScreen(page, 'map-error');
+  await page.getByRole('tab', { name: t('common:tab.Search') }).click();
+  await advanceUntilFailure(page, t);
   await captureScreen(page, 'search-error');
 });
 
