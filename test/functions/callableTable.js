@@ -54,6 +54,12 @@ function buildReport({ vacancy }) {
   return { targetType: 'vacancy', targetId: vacancy.id, reason: 'spam' };
 }
 
+async function openCase(fixture, { callFunction, db }) {
+  await callFunction('createReport', buildReport(fixture), fixture.worker);
+  const [moderationCase] = (await db.collection('moderationCases').get()).docs;
+  return { caseId: moderationCase.id, version: moderationCase.get('version') };
+}
+
 function buildReply({ review }) {
   return { reviewId: review.id, text: 'Спасибо!' };
 }
@@ -174,17 +180,16 @@ const CASE_BY_NAME = {
     }),
     nonOwnerCode: NOT_FOUND,
   },
+  getCurrentContent: {
+    ...AS_MODERATOR,
+    buildInput: async (fixture, backend) => ({ caseId: (await openCase(fixture, backend)).caseId }),
+  },
   resolveReport: {
     ...AS_MODERATOR,
-    async buildInput(fixture, { callFunction, db }) {
-      await callFunction('createReport', buildReport(fixture), fixture.worker);
-      const [moderationCase] = (await db.collection('moderationCases').get()).docs;
-      return {
-        caseId: moderationCase.id,
-        version: moderationCase.get('version'),
-        decision: 'hide',
-      };
-    },
+    buildInput: async (fixture, backend) => ({
+      ...(await openCase(fixture, backend)),
+      decision: 'hide',
+    }),
   },
   setUserBlocked: {
     ...AS_MODERATOR,

@@ -1,4 +1,5 @@
 import { createReports } from '@podmoga/dev-seed/moderationData.js';
+import { LIMITS, REPORT_LIMITS } from '@podmoga/domain';
 import {
   confirmUserAction,
   createUniqueName,
@@ -10,7 +11,11 @@ import {
 } from '@podmoga/test/e2e/steps/moderation.js';
 import { captureScreen, expect, test, TEST_LOGINS } from './support/index.js';
 
-const LONG_NAME = 'Александра-Виктория Константиновна Преображенская';
+const LONG_NAME = 'Александра-Виктория Константиновна Преображенская-Оболенская';
+const LONG_COMMENT = ''.padEnd(
+  REPORT_LIMITS.COMMENT_MAX_LENGTH,
+  'Просят перевести деньги заранее. ',
+);
 
 async function captureLoadedScreen(page, name) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
@@ -24,6 +29,10 @@ test('report form', async ({ factories, openApp, t }) => {
   await openVacancyReport(page, t);
   await page.getByRole('radio', { name: t('moderation:reason.fraud') }).click();
   await captureScreen(page, 'report-form');
+
+  const commentField = page.getByRole('textbox', { name: t('moderation:report.comment') });
+  await commentField.fill(LONG_COMMENT);
+  await captureScreen(page, 'report-form-long');
 
   await getButton(page, t('moderation:report.submit')).click();
   await expect(page.getByText(t('moderation:report.sentTitle'))).toBeVisible();
@@ -69,6 +78,7 @@ test('report queue', async ({ openApp, t }) => {
   await hiddenCase.click();
   for (const targetType of ['vacancy', 'message', 'profile']) {
     await page.getByRole('heading', { name: t(`moderation:report.title.${targetType}`) }).waitFor();
+    if (targetType !== 'message') await page.getByText(t('moderation:current.unchanged')).waitFor();
     await captureLoadedScreen(page, `moderation-report-${targetType}`);
     await getButton(page, t('moderation:detail.skip')).click();
   }
@@ -105,4 +115,53 @@ test('decided review and blocked author', async ({ db, factories, openApp, t }) 
   await page.getByLabel(t('moderation:users.searchLabel')).fill('nobody@example.com');
   await page.getByRole('heading', { name: t('moderation:users.search.emptyTitle') }).waitFor();
   await captureScreen(page, 'moderation-users-empty');
+});
+
+test('corrected vacancy and audit log', async ({ db, factories, openApp, t }) => {
+  const employer = await factories.createEmployer({ displayName: LONG_NAME });
+  const title = createUniqueName('Няня').padEnd(LIMITS.VACANCY_TITLE_MAX_LENGTH, ' с проживанием');
+  const vacancy = await factories.createVacancy(employer, { title });
+  const reports = await Promise.all(
+    ['fraud', 'discrimination', 'agency'].map(async (reason) => ({
+      reporter: await factories.createWorker({ displayName: LONG_NAME }),
+      reason,
+      comment: LONG_COMMENT,
+    })),
+  );
+  await createReports(db, { targetType: 'vacancy', targetId: vacancy.id }, reports);
+  const description = 'Ищем няню для двоих детей. Никаких взносов и оплаты пропуска.';
+  await db.doc(`vacancies/${vacancy.id}`).update({ description });
+
+  const page = await openApp({ user: TEST_LOGINS.moderator });
+  await openQueue(page, t, 'reports');
+  await getButton(page, t('moderation:audit.all.title')).click();
+  const entry = page.getByRole('button', { name: t('moderation:audit.automatic') }).first();
+  await entry.waitFor();
+  await captureScreen(page, 'moderation-audit-log');
+
+  await entry.click();
+  await page.getByText(t('moderation:current.changed')).waitFor();
+  await captureLoadedScreen(page, 'moderation-report-changed');
+  await page.getByText(LONG_COMMENT.trim()).last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'moderation-report-long');
+
+  await confirmUserAction(page, t, 'block');
+  await getButton(page, t('moderation:audit.account.title')).click();
+  await entry.waitFor();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(page, 'moderation-account-history');
+});
+
+test('account without a history', async ({ factories, openApp, t }) => {
+  const employer = await factories.createEmployer();
+  const page = await openApp({ user: TEST_LOGINS.moderator });
+  await openQueue(page, t, 'reports');
+  await getButton(page, t('moderation:users.title')).click();
+  await page.getByLabel(t('moderation:users.searchLabel')).fill(employer.email);
+  await page.getByRole('heading', { name: t('moderation:users.search.heading') }).waitFor();
+  await captureScreen(page, 'moderation-users-found');
+
+  await getButton(page, t('moderation:audit.account.title')).click();
+  await page.getByRole('heading', { name: t('moderation:audit.emptyTitle') }).waitFor();
+  await captureLoadedScreen(page, 'moderation-account-history-empty');
 });

@@ -46,6 +46,7 @@ it('records only ids and codes in the audit log', async () => {
       moderatorId: moderator.id,
       targetUserId: worker.id,
       targetPath: `verifications/${worker.id}_worker_passport`,
+      caseId: null,
       reason: 'unreadable',
       createdAt: expect.anything(),
     },

@@ -1,5 +1,6 @@
 import { createPendingVerification, createReports } from '@podmoga/dev-seed/moderationData.js';
 import { MINUTE_MS } from '@podmoga/domain';
+import { readAuditPage } from '@podmoga/mobile/features/moderation/services/auditService.js';
 import {
   decideVerification,
   resolveReport,
@@ -11,7 +12,10 @@ import {
   readQueuePage,
 } from '@podmoga/mobile/features/moderation/services/queueService.js';
 import { readCaseReports } from '@podmoga/mobile/features/moderation/services/reportService.js';
-import { readUserPage } from '@podmoga/mobile/features/moderation/services/userService.js';
+import {
+  readUserPage,
+  setUserBlocked,
+} from '@podmoga/mobile/features/moderation/services/userService.js';
 import { setUpBackend } from '@podmoga/test/support/backend.js';
 
 const backend = setUpBackend();
@@ -99,4 +103,35 @@ it.each(Object.values(QUEUE))('refuses the %s list to other users', async (queue
   const employerClient = await createClient(await createEmployer());
 
   await expect(readQueuePage(employerClient, queue)).rejects.toMatchObject({ code: 'forbidden' });
+});
+
+describe('readAuditPage', () => {
+  async function blockUser(user) {
+    backend.clock.advance(MINUTE_MS);
+    await setUserBlocked(client, { userId: user.id, blocked: true });
+  }
+
+  it('lists entries newest first, naming a blocked account and not a deleted one', async () => {
+    const [deletedUser, blockedUser] = [await createEmployer(), await createWorker()];
+    await blockUser(deletedUser);
+    await blockUser(blockedUser);
+    await backend.db.doc(`users/${deletedUser.id}`).delete();
+
+    expect((await readAuditPage(client, null)).items).toMatchObject([
+      { targetName: blockedUser.displayName, moderatorName: moderator.displayName },
+      { targetName: null, targetUserId: deletedUser.id },
+    ]);
+  });
+
+  it("lists one account's entries with the case of each decision", async () => {
+    const employer = await createEmployer();
+    const target = { targetType: 'vacancy', targetId: (await createVacancy(employer)).id };
+    const caseId = await createReports(backend.db, target, [{ reporter: await createWorker() }]);
+    await resolveReport(client, { id: caseId, version: 1 }, 'hide');
+    await blockUser(await createWorker());
+
+    expect((await readAuditPage(client, employer.id)).items).toMatchObject([
+      { action: 'hide_content', caseId },
+    ]);
+  });
 });

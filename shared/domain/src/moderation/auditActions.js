@@ -1,3 +1,15 @@
+/**
+ * @typedef {object} AuditEntry
+ * @property {string} id
+ * @property {string} action An `AUDIT_ACTION` value.
+ * @property {string | null} moderatorId `null` for automatic hiding and the operator's script.
+ * @property {string} targetUserId
+ * @property {string} targetPath
+ * @property {string | null} caseId
+ * @property {string | null} reason A `REJECTION_REASON` value.
+ * @property {number} createdAt
+ */
+
 /** Actions in `auditLog`. */
 export const AUDIT_ACTION = {
   APPROVE_VERIFICATION: 'approve_verification',

@@ -42,6 +42,9 @@ export const resolveReportSchema = object({
   decision: createEnumSchema(REPORT_DECISION),
 });
 
+/** Input of `getCurrentContent`. */
+export const getCurrentContentSchema = object({ caseId: createIdSchema() });
+
 /** Input of `setUserBlocked`. */
 export const setUserBlockedSchema = object({
   userId: createIdSchema(),

@@ -1,4 +1,5 @@
 export { createReport } from './createReport.js';
+export { getCurrentContent } from './getCurrentContent.js';
 export { resolveReport } from './resolveReport.js';
 export { resumeUserBlock } from './resumeUserBlock.js';
 export { setModeratorRole } from './setModeratorRole.js';

@@ -9,12 +9,13 @@ import {
 } from '@podmoga/domain';
 import { readDocument } from '@podmoga/functions/core/documents.js';
 import { getTargetPath } from './reportTargets.js';
-
-const EMPTY_SNAPSHOT = { title: '', text: '', photo: null, rating: null, reply: null };
-
-function joinParagraphs(paragraphs) {
-  return paragraphs.filter(Boolean).join('\n\n');
-}
+import {
+  buildReviewSnapshot,
+  buildSnapshot,
+  buildVacancySnapshot,
+  joinParagraphs,
+  readProfileSnapshot,
+} from './snapshots.js';
 
 async function hasConversation(readPath, reporterId, userId) {
   const conversations = await Promise.all(
@@ -26,25 +27,14 @@ async function hasConversation(readPath, reporterId, userId) {
   return conversations.some((conversation) => conversation?.visibleTo.includes(reporterId));
 }
 
-// A replaced photo is deleted and a hidden one is not served, so the snapshot holds its own copy.
-async function readThumbnail(readPath, photoUrl) {
-  const image = photoUrl && (await readPath(`${COLLECTION.IMAGES}/${photoUrl}`));
-  return image?.thumbnail.toString('base64') ?? null;
-}
-
 /** A person is visible through a public profile, or by name to someone in a chat with them. */
 async function describeProfile({ readPath, content: profile, targetId, reporterId }) {
   const user = await readPath(`${COLLECTION.USERS}/${targetId}`);
   if (!user || user.deleting || user.blocked) return null;
-  const title = user.displayName;
-  if (!profile?.published || profile.hidden) {
-    const isVisible = await hasConversation(readPath, reporterId, targetId);
-    return isVisible ? { ownerId: targetId, snapshot: { title } } : null;
-  }
-  const { about, skills, education, hobbies, citizenship, photoUrl } = profile;
-  const text = joinParagraphs([about, skills.join(', '), education, hobbies, citizenship]);
-  const photo = await readThumbnail(readPath, photoUrl);
-  return { ownerId: targetId, snapshot: { title, text, photo } };
+  const isPublic = profile?.published && !profile.hidden;
+  if (!isPublic && !(await hasConversation(readPath, reporterId, targetId))) return null;
+  const snapshot = await readProfileSnapshot(readPath, user, isPublic ? profile : null);
+  return { ownerId: targetId, snapshot };
 }
 
 async function describeVacancy({ readPath, content: vacancy, reporterId }) {
@@ -53,14 +43,15 @@ async function describeVacancy({ readPath, content: vacancy, reporterId }) {
   const isVisible =
     vacancy.status === VACANCY_STATUS.PUBLISHED ||
     (await readPath(`${COLLECTION.RESPONSES}/${responseId}`)) !== null;
-  const snapshot = { title: vacancy.title, text: vacancy.description };
-  return isVisible ? { ownerId: vacancy.employerId, snapshot } : null;
+  return isVisible
+    ? { ownerId: vacancy.employerId, snapshot: buildVacancySnapshot(vacancy) }
+    : null;
 }
 
 function describeReview({ content: review }) {
   if (!review || review.hidden) return null;
-  const { authorId, workerId, text, rating, reply } = review;
-  return { ownerId: authorId, subjectId: workerId, snapshot: { text, rating, reply } };
+  const { authorId, workerId } = review;
+  return { ownerId: authorId, subjectId: workerId, snapshot: buildReviewSnapshot(review) };
 }
 
 /** The author of a hidden review still sees its reply. */
@@ -68,7 +59,8 @@ function describeReply({ content: review, reporterId }) {
   if (!review?.reply || review.replyHiddenReasons?.length > 0) return null;
   const { authorId, workerId, reply, hidden } = review;
   const isVisible = !hidden || authorId === reporterId;
-  return isVisible ? { ownerId: workerId, subjectId: authorId, snapshot: { text: reply } } : null;
+  const snapshot = buildSnapshot({ text: reply });
+  return isVisible ? { ownerId: workerId, subjectId: authorId, snapshot } : null;
 }
 
 async function describeMessage({ readPath, content: message, conversationId, reporterId }) {
@@ -76,7 +68,7 @@ async function describeMessage({ readPath, content: message, conversationId, rep
   const conversation = await readPath(`${COLLECTION.CONVERSATIONS}/${conversationId}`);
   const isVisible = conversation?.participantIds.includes(reporterId);
   const text = joinParagraphs([message.text, message.invitePlace]);
-  return isVisible ? { ownerId: message.senderId, snapshot: { text } } : null;
+  return isVisible ? { ownerId: message.senderId, snapshot: buildSnapshot({ text }) } : null;
 }
 
 const DESCRIBE_BY_TARGET_TYPE = {
@@ -106,10 +98,5 @@ export async function readReportedContent(db, transaction, target, reporterId) {
 
   const { ownerId, subjectId = null, snapshot } = description;
   if (ownerId === reporterId) throw new DomainError(ERROR_CODE.FORBIDDEN);
-  return {
-    content,
-    targetOwnerId: ownerId,
-    subjectId,
-    snapshot: { ...EMPTY_SNAPSHOT, ...snapshot },
-  };
+  return { content, targetOwnerId: ownerId, subjectId, snapshot };
 }

@@ -71,6 +71,7 @@ async function storeDecision(context, transaction, input, moderatorId) {
     moderatorId,
     targetUserId: moderationCase.targetOwnerId,
     targetPath: content.ref.path,
+    caseId: input.caseId,
   });
   return shouldHide && content.exists ? { ...moderationCase, ...decisionFields } : null;
 }

@@ -75,6 +75,7 @@ async function autoHideContent(context, transaction, moderationCase, content) {
     moderatorId: null,
     targetUserId: moderationCase.targetOwnerId,
     targetPath,
+    caseId: getCaseId(moderationCase),
   });
 }
 

@@ -1,3 +1,4 @@
+import { AuditLogScreen } from './screens/AuditLogScreen.js';
 import { CreateReportScreen } from './screens/CreateReportScreen.js';
 import { ModeratedUsersScreen } from './screens/ModeratedUsersScreen.js';
 import { ModerationQueueScreen } from './screens/ModerationQueueScreen.js';
@@ -13,4 +14,5 @@ export const moderatorScreens = {
   VerificationDetail: VerificationDetailScreen,
   ReportDetail: ReportDetailScreen,
   ModeratedUsers: ModeratedUsersScreen,
+  AuditLog: AuditLogScreen,
 };

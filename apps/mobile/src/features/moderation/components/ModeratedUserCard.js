@@ -13,6 +13,7 @@ import {
 } from '@podmoga/mobile/core/components/index.js';
 import { useFormat } from '@podmoga/mobile/core/format/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSetModeratorRole, useSetUserBlocked } from '../hooks/useModeratedUsers.js';
@@ -51,12 +52,14 @@ function UserActionButton({ textKey, name, mutation, change, variant }) {
 
 /**
  * An account as moderators see it, with blocking and, optionally, its contacts and moderator role.
- * @param {{user: import('@podmoga/mobile/core/session/useSession.js').User, detailed?: boolean}} props
+ * @param {{user: import('@podmoga/mobile/core/session/useSession.js').User, detailed?: boolean,
+ *   hasHistoryLink?: boolean}} props
  * @returns {import('react').ReactNode}
  */
-export function ModeratedUserCard({ user, detailed = false }) {
+export function ModeratedUserCard({ user, detailed = false, hasHistoryLink = true }) {
   const { t } = useTranslation('moderation');
   const { formatDate, formatCityName } = useFormat();
+  const navigation = useNavigation();
   const isOwnAccount = useSession().userId === user.id;
   const blockMutation = useSetUserBlocked();
   const roleMutation = useSetModeratorRole();
@@ -87,6 +90,15 @@ export function ModeratedUserCard({ user, detailed = false }) {
           <Tag key={role} label={t(`common:role.${role}`)} />
         ))}
       </TagRow>
+      {hasHistoryLink && (
+        <Button
+          size="small"
+          variant="outline"
+          icon="time-outline"
+          label={t('audit.account.title')}
+          onPress={() => navigation.push('AuditLog', { userId: user.id })}
+        />
+      )}
       {!isOwnAccount && (
         <UserActionButton
           textKey={user.blocked ? 'unblock' : 'block'}

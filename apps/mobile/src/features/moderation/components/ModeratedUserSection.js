@@ -11,10 +11,10 @@ import { ModeratedUserCard } from './ModeratedUserCard.js';
 
 /**
  * The account behind a queue item, which can be blocked from there.
- * @param {{title: string, userId: string}} props
+ * @param {{title: string, userId: string, hasHistoryLink?: boolean}} props
  * @returns {import('react').ReactNode}
  */
-export function ModeratedUserSection({ title, userId }) {
+export function ModeratedUserSection({ title, userId, hasHistoryLink }) {
   const { t } = useTranslation('moderation');
   const query = useModeratedUser(userId);
   return (
@@ -25,7 +25,7 @@ export function ModeratedUserSection({ title, userId }) {
         skeleton={<SkeletonList count={1} />}
         unavailable={<Banner tone="neutral" message={t('users.deleted')} />}
       >
-        {(user) => <ModeratedUserCard user={user} />}
+        {(user) => <ModeratedUserCard user={user} hasHistoryLink={hasHistoryLink} />}
       </QueryBoundary>
     </Section>
   );

@@ -1,18 +1,11 @@
 import { REPORT_TARGET_TYPE, VERIFICATION_ROLE } from '@podmoga/domain';
-import {
-  Avatar,
-  Card,
-  Column,
-  Icon,
-  IconTile,
-  Row,
-  Text,
-} from '@podmoga/mobile/core/components/index.js';
+import { Avatar, Card, IconTile } from '@podmoga/mobile/core/components/index.js';
 import { useImageUrl } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useFormat } from '@podmoga/mobile/core/format/index.js';
 import { usePublicUser } from '@podmoga/mobile/core/session/index.js';
 import { useTranslation } from 'react-i18next';
 
+import { CardHeading } from './CardHeading.js';
 import { CaseTags } from './CaseTags.js';
 
 const ICON_BY_TARGET_TYPE = {
@@ -22,23 +15,6 @@ const ICON_BY_TARGET_TYPE = {
   [REPORT_TARGET_TYPE.REPLY]: 'arrow-undo',
   [REPORT_TARGET_TYPE.MESSAGE]: 'chatbubble',
 };
-
-function CardHeading({ leading, title, details }) {
-  return (
-    <Row gap="md">
-      {leading}
-      <Column gap="none" flex>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="secondary" tone="secondary">
-          {details.join(' · ')}
-        </Text>
-      </Column>
-      <Icon name="chevron-forward" size={18} tone="secondary" />
-    </Row>
-  );
-}
 
 /**
  * @param {{item: import('@podmoga/domain').Verification, onPress: () => void}} props
@@ -54,7 +30,10 @@ export function VerificationCard({ item: { userId, kind, displayName, submittedA
       <CardHeading
         leading={<Avatar uri={photoUri} name={displayName} size={44} />}
         title={displayName}
-        details={[t(`common:role.${VERIFICATION_ROLE[kind]}`), formatRelativeTime(submittedAt)]}
+        details={[
+          t(`common:role.${VERIFICATION_ROLE[kind]}`),
+          formatRelativeTime(submittedAt),
+        ].join(' · ')}
       />
     </Card>
   );
@@ -77,7 +56,7 @@ export function CaseCard({ item, onPress }) {
           targetLabel,
           t('case.reportCount', { count: item.reporterIds.length }),
           formatRelativeTime(item.decidedAt ?? item.openedAt),
-        ]}
+        ].join(' · ')}
       />
       <CaseTags moderationCase={item} />
     </Card>

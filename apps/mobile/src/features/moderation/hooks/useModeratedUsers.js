@@ -8,6 +8,7 @@ import {
   setModeratorRole,
   setUserBlocked,
 } from '../services/userService.js';
+import { AUDIT_LOG_QUERY_KEY } from './useAuditLog.js';
 
 const USERS_QUERY_KEY = ['moderatedUsers'];
 
@@ -40,7 +41,7 @@ function useUserMutation(changeUser) {
     mutationFn: (change) => changeUser(firebase, change),
     onSuccess: (_result, { userId }) =>
       Promise.all(
-        [USERS_QUERY_KEY, ['publicUser', userId]].map((queryKey) =>
+        [USERS_QUERY_KEY, AUDIT_LOG_QUERY_KEY, ['publicUser', userId]].map((queryKey) =>
           queryClient.invalidateQueries({ queryKey }),
         ),
       ),

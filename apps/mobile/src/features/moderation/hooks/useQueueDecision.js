@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 import { decideVerification, resolveReport } from '../services/decisionService.js';
 import { findNextQueueItem, QUEUE } from '../services/queueService.js';
-import { QUEUE_QUERY_KEY } from './useQueue.js';
+import { AUDIT_LOG_QUERY_KEY } from './useAuditLog.js';
+import { useRemoveQueueItem } from './useQueue.js';
 
 const STALE_ITEM_ERROR_CODES = [
   ERROR_CODE.ALREADY_DECIDED,
@@ -31,6 +32,7 @@ export function useQueueDecision(queue, item) {
   const route = useRoute();
   const toast = useToast();
   const { userId: moderatorId } = useSession();
+  const removeQueueItem = useRemoveQueueItem(queue);
   const sendDecision = queue === QUEUE.VERIFICATIONS ? decideVerification : resolveReport;
 
   async function openNextItem() {
@@ -44,7 +46,8 @@ export function useQueueDecision(queue, item) {
   }
 
   function closeItem() {
-    queryClient.invalidateQueries({ queryKey: QUEUE_QUERY_KEY });
+    removeQueueItem(item.id);
+    queryClient.invalidateQueries({ queryKey: AUDIT_LOG_QUERY_KEY });
     return openNextItem();
   }
 

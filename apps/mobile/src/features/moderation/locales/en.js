@@ -64,6 +64,7 @@ export const en = {
   },
   detail: {
     skip: 'Skip',
+    queueCount: '{{total}} in the queue',
     staleItem: 'This item was already decided or has changed. No new decision was saved.',
   },
   applicant: {
@@ -72,7 +73,7 @@ export const en = {
     lastDigits: 'last digits',
     checklist: {
       worker_passport:
-        'Compare the name, birth year and last digits with the passport. The selfie, the passport and the profile must show the same person.',
+        'Compare the name, birth year and last digits with the document. The selfie, the document and the profile must show the same person.',
       employer_id: 'Compare the name with the ID. The selfie and the ID must show the same person.',
     },
     account: 'Account',
@@ -96,6 +97,37 @@ export const en = {
     owner: 'Author',
     nothingToHide:
       'This person has no profile to hide. If they broke the rules, block the account.',
+  },
+  current: {
+    caption: 'Now',
+    changed: 'Changed since the report',
+    unchanged: 'No changes since the report',
+    deleted: 'The author has deleted this',
+  },
+  audit: {
+    all: {
+      title: 'Audit log',
+      emptyMessage: 'Moderators’ decisions, blocks and role changes appear here.',
+    },
+    account: {
+      title: 'Account history',
+      emptyMessage: 'No moderator has made a decision about this account.',
+    },
+    emptyTitle: 'No entries yet',
+    moderator: 'Moderator: {{name}}',
+    automatic: 'Automatic',
+    operator: 'Service administrator',
+    action: {
+      approve_verification: 'Documents approved',
+      reject_verification: 'Documents rejected',
+      auto_hide_content: 'Hidden after reports',
+      hide_content: 'Content hidden',
+      restore_content: 'Decided not to hide',
+      block_user: 'Account blocked',
+      unblock_user: 'Account unblocked',
+      grant_moderator: 'Moderator role granted',
+      revoke_moderator: 'Moderator role revoked',
+    },
   },
   decision: {
     hide: { label: 'Hide', done: 'Content hidden' },

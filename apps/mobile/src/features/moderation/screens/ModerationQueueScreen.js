@@ -18,6 +18,12 @@ const VIEW_BY_QUEUE = {
   [QUEUE.DECIDED]: { ItemCard: CaseCard, routeName: 'ReportDetail' },
 };
 
+function findInitialQueue(countQueries) {
+  const hasOnlyReports =
+    countQueries[QUEUE.VERIFICATIONS].data === 0 && countQueries[QUEUE.REPORTS].data > 0;
+  return hasOnlyReports ? QUEUE.REPORTS : QUEUE.VERIFICATIONS;
+}
+
 /**
  * Pending verifications and open cases, oldest first, and the cases already decided.
  * @param {{navigation: object}} props
@@ -26,32 +32,45 @@ const VIEW_BY_QUEUE = {
 export function ModerationQueueScreen({ navigation }) {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
-  const [queue, setQueue] = useState(QUEUE.VERIFICATIONS);
-  const query = useQueue(queue);
   const countQueries = {
     [QUEUE.VERIFICATIONS]: useQueueCount(QUEUE.VERIFICATIONS),
     [QUEUE.REPORTS]: useQueueCount(QUEUE.REPORTS),
   };
+  const [selectedQueue, setSelectedQueue] = useState(null);
+  const queue = selectedQueue ?? findInitialQueue(countQueries);
+  const query = useQueue(queue);
   const { ItemCard, routeName } = VIEW_BY_QUEUE[queue];
 
   function refetchWithCounts() {
     return Promise.all([query, ...Object.values(countQueries)].map(({ refetch }) => refetch()));
   }
 
-  const usersButton = (
-    <IconButton
-      icon="people-outline"
-      label={t('users.title')}
-      onPress={() => navigation.navigate('ModeratedUsers')}
-    />
+  function openItem({ id }) {
+    setSelectedQueue(queue);
+    navigation.navigate(routeName, { itemId: id });
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        icon="time-outline"
+        label={t('audit.all.title')}
+        onPress={() => navigation.navigate('AuditLog')}
+      />
+      <IconButton
+        icon="people-outline"
+        label={t('users.title')}
+        onPress={() => navigation.navigate('ModeratedUsers')}
+      />
+    </>
   );
 
   return (
-    <Screen title={t('queue.title')} actions={usersButton}>
+    <Screen title={t('queue.title')} actions={actions}>
       <SegmentedControl
         label={t('queue.title')}
         value={queue}
-        onChange={setQueue}
+        onChange={setSelectedQueue}
         options={Object.values(QUEUE).map((value) => ({
           value,
           label: t(`queue.${value}.tab`),
@@ -63,12 +82,7 @@ export function ModerationQueueScreen({ navigation }) {
         key={queue}
         query={{ ...query, refetch: refetchWithCounts }}
         items={query.data}
-        renderItem={({ item }) => (
-          <ItemCard
-            item={item}
-            onPress={() => navigation.navigate(routeName, { itemId: item.id })}
-          />
-        )}
+        renderItem={({ item }) => <ItemCard item={item} onPress={() => openItem(item)} />}
         empty={
           <EmptyState
             icon="checkmark-done"

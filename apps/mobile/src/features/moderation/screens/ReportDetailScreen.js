@@ -1,4 +1,4 @@
-import { isPartyToCase, REPORT_DECISION, REPORT_STATUS } from '@podmoga/domain';
+import { isPartyToCase, REPORT_DECISION, REPORT_STATUS, REPORT_TARGET_TYPE } from '@podmoga/domain';
 import { Banner, Button, Row, Screen } from '@podmoga/mobile/core/components/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
@@ -6,10 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { CaseReports } from '../components/CaseReports.js';
 import { CaseTags } from '../components/CaseTags.js';
+import { CurrentContent } from '../components/CurrentContent.js';
 import { ModeratedUserSection } from '../components/ModeratedUserSection.js';
 import { QueueItemBoundary } from '../components/QueueItemBoundary.js';
 import { SkipButton } from '../components/SkipButton.js';
 import { QUEUE, useCaseReports } from '../hooks/useQueue.js';
+import { useQueueCountLabel } from '../hooks/useQueueCountLabel.js';
 import { useQueueDecision } from '../hooks/useQueueDecision.js';
 
 const { HIDE, RESTORE } = REPORT_DECISION;
@@ -53,7 +55,9 @@ function ReportDetail({ moderationCase }) {
   const reportsQuery = useCaseReports(moderationCase);
   const queue = isOpen ? QUEUE.REPORTS : QUEUE.DECIDED;
   const { skipItem, ...decision } = useQueueDecision(queue, moderationCase);
+  const countLabel = useQueueCountLabel(QUEUE.REPORTS);
   const choices = listChoices(moderationCase);
+  const isEditable = moderationCase.targetType !== REPORT_TARGET_TYPE.MESSAGE;
 
   const footer = isPartyToCase(moderationCase, userId) ? (
     <Banner message={t('errors:error.own_case')} />
@@ -67,6 +71,7 @@ function ReportDetail({ moderationCase }) {
     <Screen
       scroll
       title={t(`report.title.${moderationCase.targetType}`)}
+      subtitle={isOpen ? countLabel : undefined}
       actions={
         isOpen && <SkipButton onPress={skipItem} disabled={decision.pendingDecision !== null} />
       }
@@ -74,6 +79,7 @@ function ReportDetail({ moderationCase }) {
     >
       <CaseTags moderationCase={moderationCase} />
       {isOpen && !moderationCase.canHide && <Banner message={t('case.nothingToHide')} />}
+      {isEditable && <CurrentContent caseId={moderationCase.id} />}
       <CaseReports query={reportsQuery} />
       <ModeratedUserSection title={t('case.owner')} userId={moderationCase.targetOwnerId} />
     </Screen>
@@ -81,7 +87,7 @@ function ReportDetail({ moderationCase }) {
 }
 
 /**
- * The reports on one target with its snapshots and its owner, and the decision.
+ * One target as it is now and as it was reported, its reports and its owner, and the decision.
  * @param {{route: {params: {itemId: string}}}} props
  * @returns {import('react').ReactNode}
  */

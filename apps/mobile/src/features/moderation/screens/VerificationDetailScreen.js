@@ -19,6 +19,7 @@ import { ModeratedUserSection } from '../components/ModeratedUserSection.js';
 import { QueueItemBoundary } from '../components/QueueItemBoundary.js';
 import { SkipButton } from '../components/SkipButton.js';
 import { QUEUE } from '../hooks/useQueue.js';
+import { useQueueCountLabel } from '../hooks/useQueueCountLabel.js';
 import { useQueueDecision } from '../hooks/useQueueDecision.js';
 
 const { PENDING, VERIFIED, REJECTED } = VERIFICATION_STATUS;
@@ -67,6 +68,7 @@ function VerificationDetail({ verification }) {
   const refusalCode = getRefusalCode(verification, useSession().userId);
   const imageQueries = useDocumentImages(verification.docImageUrls);
   const { skipItem, ...decision } = useQueueDecision(QUEUE.VERIFICATIONS, verification);
+  const countLabel = useQueueCountLabel(QUEUE.VERIFICATIONS);
 
   const footer = refusalCode ? (
     <Banner message={t(`errors:error.${refusalCode}`)} />
@@ -78,6 +80,7 @@ function VerificationDetail({ verification }) {
     <Screen
       scroll
       title={t('applicant.title')}
+      subtitle={countLabel}
       actions={<SkipButton onPress={skipItem} disabled={decision.pendingDecision !== null} />}
       footer={footer}
     >

@@ -2,6 +2,7 @@ import { DomainError, ERROR_CODE } from '@podmoga/domain';
 import { renderScreen } from '@podmoga/mobile/testing/index.js';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { AuditLogScreen } from './AuditLogScreen.js';
 import { ModeratedUsersScreen } from './ModeratedUsersScreen.js';
 import { ModerationQueueScreen } from './ModerationQueueScreen.js';
 import { ReportDetailScreen } from './ReportDetailScreen.js';
@@ -47,13 +48,19 @@ function buildReport(text) {
   return { ...fields, id: text, status: 'open', snapshot, snapshotHash: text };
 }
 
-function renderDetail(component, item, { reports = [], callables } = {}) {
+function renderDetail(
+  component,
+  item,
+  { reports = [], currentContent = { isChanged: false }, queryData = [], callables } = {},
+) {
   return renderScreen(component, {
     user: MODERATOR,
     params: { itemId: item.id },
     queryData: [
       [['moderationItem', item.id], item],
       [['caseReports', item.id, item.version], buildPages(reports)],
+      [['currentContent', item.id], currentContent],
+      ...queryData,
     ],
     callables,
   });
@@ -75,7 +82,31 @@ it('opens a case from the reports tab', async () => {
   expect(onNavigate).toHaveBeenCalledWith('ReportDetail', { itemId: 'item1' });
 });
 
+it('starts on the reports when no documents are waiting', async () => {
+  await renderScreen(ModerationQueueScreen, {
+    user: MODERATOR,
+    queryData: [
+      [['moderationQueue', 'count', 'verifications'], 0],
+      [['moderationQueue', 'count', 'reports'], 1],
+      [['moderationQueue', 'reports'], buildPages([CASE])],
+    ],
+  });
+
+  expect(screen.getByText('Няня за взнос')).toBeOnTheScreen();
+});
+
 describe('VerificationDetailScreen', () => {
+  it.each([
+    [200, 'В очереди: 200'],
+    [1000, 'В очереди: 1000+'],
+  ])('shows a queue of %d items as «%s»', async (count, expectedLabel) => {
+    const queryData = [[['moderationQueue', 'count', 'verifications'], count]];
+
+    await renderDetail(VerificationDetailScreen, VERIFICATION, { queryData });
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
   it('approves the submission that it shows', async () => {
     const decideVerification = jest.fn();
     const callables = { decideVerification, getVerificationImage: () => ({ base64: 'AA==' }) };
@@ -109,6 +140,35 @@ describe('ReportDetailScreen', () => {
     expect(screen.getByText('Прежний текст')).toBeOnTheScreen();
   });
 
+  it('shows the version that the owner has corrected since the report', async () => {
+    const currentContent = { snapshot: buildReport('Без взноса').snapshot, isChanged: true };
+
+    await renderDetail(ReportDetailScreen, CASE, { currentContent });
+
+    expect(screen.getByText('После жалобы есть изменения')).toBeOnTheScreen();
+    expect(screen.getByText('Без взноса')).toBeOnTheScreen();
+  });
+
+  it('says that the owner has deleted the content', async () => {
+    await renderDetail(ReportDetailScreen, CASE, { currentContent: null });
+
+    expect(screen.getByText('Автор уже удалил публикацию')).toBeOnTheScreen();
+  });
+
+  it('removes a decided case from the loaded queue without reading it again', async () => {
+    const queryKey = ['moderationQueue', 'reports'];
+    const otherCase = { ...CASE, id: 'item2' };
+    const { queryClient } = await renderDetail(ReportDetailScreen, CASE, {
+      queryData: [[queryKey, buildPages([CASE, otherCase])]],
+      callables: { resolveReport: jest.fn() },
+    });
+
+    await pressButton('Скрыть');
+
+    await screen.findByText('Публикация скрыта');
+    expect(queryClient.getQueryData(queryKey)).toEqual(buildPages([otherCase]));
+  });
+
   it('says so when another moderator decided first', async () => {
     const resolveReport = jest.fn().mockRejectedValue(new DomainError(ERROR_CODE.ALREADY_DECIDED));
     await renderDetail(ReportDetailScreen, CASE, { callables: { resolveReport } });
@@ -138,4 +198,33 @@ it('finds an account by a phone number as typed', async () => {
   await fireEventAsync.changeText(screen.getByLabelText('Телефон или почта'), '8 916 123-45-67');
 
   expect(await screen.findByText('Тимур')).toBeOnTheScreen();
+});
+
+describe('AuditLogScreen', () => {
+  const ENTRY = { id: 'entry1', targetUserId: 'owner', targetName: 'Тимур', createdAt: 1000 };
+
+  function renderAuditLog(fields) {
+    const queryData = [[['auditLog', null], buildPages([{ ...ENTRY, ...fields }])]];
+    return renderScreen(AuditLogScreen, { user: MODERATOR, queryData });
+  }
+
+  it('opens the case of an automatic hiding', async () => {
+    const { onNavigate } = await renderAuditLog({ action: 'auto_hide_content', caseId: 'item1' });
+
+    await pressButton(/Автоматически/);
+
+    expect(onNavigate).toHaveBeenCalledWith('ReportDetail', { itemId: 'item1' });
+  });
+
+  it("opens the history of a blocked account, and labels a deleted moderator's entry", async () => {
+    const { onNavigate } = await renderAuditLog({
+      action: 'block_user',
+      moderatorId: 'moderator',
+      moderatorName: null,
+    });
+
+    await pressButton(/Модератор: Удалённый аккаунт/);
+
+    expect(onNavigate).toHaveBeenCalledWith('AuditLog', { userId: 'owner' });
+  });
 });

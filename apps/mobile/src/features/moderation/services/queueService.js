@@ -21,8 +21,9 @@ import {
 /** The moderator's lists. */
 export const QUEUE = { VERIFICATIONS: 'verifications', REPORTS: 'reports', DECIDED: 'decided' };
 
-// The badge shows 99+ from here.
-const MAX_COUNT = 100;
+/** A count stops here, where it still costs one read. */
+export const MAX_QUEUE_COUNT = 1000;
+
 const NEXT_ITEM_CANDIDATE_COUNT = 10;
 
 const DEFINITIONS = {
@@ -70,10 +71,10 @@ export function readQueuePage(firebase, queue, cursor) {
 /**
  * @param {object} firebase
  * @param {string} queue A `QUEUE` value.
- * @returns {Promise<number>} At most 100.
+ * @returns {Promise<number>} At most `MAX_QUEUE_COUNT`.
  */
 export async function countQueueItems(firebase, queue) {
-  const countQuery = query(createQueueQuery(firebase, queue), limit(MAX_COUNT));
+  const countQuery = query(createQueueQuery(firebase, queue), limit(MAX_QUEUE_COUNT));
   return (await withTimeout(getCountFromServer(countQuery))).data().count;
 }
 

@@ -13,6 +13,16 @@ export function createReport(firebase, report) {
 
 /**
  * @param {object} firebase
+ * @param {string} caseId Of any target except a message, which cannot be edited.
+ * @returns {Promise<{snapshot: import('@podmoga/domain').ReportSnapshot, isChanged: boolean} | null>}
+ *   `null` for a deleted target.
+ */
+export function readCurrentContent(firebase, caseId) {
+  return callFunction(firebase, 'getCurrentContent', { caseId });
+}
+
+/**
+ * @param {object} firebase
  * @param {string} caseId
  * @param {object | null} [cursor]
  * @returns {Promise<{items: import('@podmoga/domain').Report[], nextCursor: object | null}>} Newest first.
