@@ -99,7 +99,7 @@ test('the profile shows the new rating after a review is written and edited', as
   await expect(page.getByRole('img', { name: 'Оценка 3,5 из 5' })).toBeVisible();
 });
 
-test('a review that failed to save offline is kept as a draft', async ({
+test('offline, a review cannot be published and is kept as a draft', async ({
   factories,
   openApp,
   employer,
@@ -113,8 +113,7 @@ test('a review that failed to save offline is kept as a draft', async ({
   await fillReview(page, { rating: 4, text: REVIEW_TEXT });
 
   await setOffline(page, true);
-  await getButton(page, 'Опубликовать').click();
-  await expect(page.getByText('Нет связи с сервером')).toBeVisible();
+  await expect(getButton(page, 'Опубликовать')).toBeDisabled();
   await getButton(page, 'Назад').click();
   await getButton(page, 'Оставить отзыв').click();
 

@@ -48,7 +48,7 @@ test('welcome', async ({ openApp, setOffline, t }) => {
 });
 
 test('code entry and role choice', async ({ openApp, t }) => {
-  const email = `${createId().slice(0, 8)}@example.com`;
+  const email = `aleksandra.preobrazhenskaya.${createId()}@example.com`;
   const page = await openApp();
   await requestCode(page, email);
   const code = await getSignInCode(email);

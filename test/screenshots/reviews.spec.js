@@ -1,4 +1,4 @@
-import { DAY_MS } from '@podmoga/domain';
+import { DAY_MS, LIMITS, REVIEW_REPLY_MAX_LENGTH } from '@podmoga/domain';
 import {
   createReviewedWorker,
   getReview,
@@ -7,7 +7,7 @@ import {
 } from '@podmoga/test/e2e/steps/reviews.js';
 import { captureScreen, expect, test } from './support/index.js';
 
-const LONG_NAME = 'Александра-Виктория Константиновна Преображенская';
+const LONG_NAME = 'Александра-Виктория Константиновна Преображенская-Оболенская';
 
 function buildReviews() {
   const reply = { reply: 'Спасибо! Мише большой привет.', replyAt: new Date() };
@@ -113,4 +113,24 @@ test('my reviews, offline and empty', async ({ factories, openApp, setOffline, t
   await setOffline(page, false);
   await expect(page.getByText(t('reviews:empty.ownMessage'))).toBeVisible();
   await captureScreen(page, 'reviews-mine-empty');
+});
+
+test('longest review and reply', async ({ factories, openApp, t }) => {
+  const review = {
+    authorName: LONG_NAME,
+    rating: 2,
+    text: ''.padEnd(LIMITS.REVIEW_MAX_LENGTH, 'Дети довольны, но график нам не подошёл. '),
+    reply: ''.padEnd(REVIEW_REPLY_MAX_LENGTH, 'Спасибо за доверие, мне было очень приятно. '),
+    replyAt: new Date(),
+    wasHired: true,
+    hadInterview: true,
+  };
+  const page = await openApp({ user: await createReviewedWorker(factories, [review]) });
+  await openMyReviews(page, t);
+  await expect(getReview(page, LONG_NAME)).toBeVisible();
+  await captureScreen(page, 'reviews-mine-long');
+
+  await getButton(page, t('reviews:reply.edit')).click();
+  await page.getByRole('textbox', { name: t('reviews:reply.text') }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reviews-reply-long');
 });

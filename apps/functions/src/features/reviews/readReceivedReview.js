@@ -13,7 +13,8 @@ export async function readReceivedReview(transaction, reference, workerId) {
   const review = await readDocument(reference, transaction);
   if (!review) throw new DomainError(ERROR_CODE.NOT_FOUND);
   if (review.workerId !== workerId) throw new DomainError(ERROR_CODE.FORBIDDEN);
-  if (review.hidden || review.replyHiddenReasons?.length > 0)
+  if (review.hidden || review.replyHiddenReasons?.length > 0) {
     throw new DomainError(ERROR_CODE.CONTENT_HIDDEN);
+  }
   return review;
 }

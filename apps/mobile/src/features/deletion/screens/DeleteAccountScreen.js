@@ -7,6 +7,7 @@ import {
   Screen,
   Text,
 } from '@podmoga/mobile/core/components/index.js';
+import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useTranslation } from 'react-i18next';
 
@@ -51,6 +52,7 @@ function ItemGroup({ title, items }) {
 export function DeleteAccountScreen() {
   const { t } = useTranslation('deletion');
   const { confirmDeletion, isDeleting } = useDeleteAccount();
+  const isOnline = useIsOnline();
   return (
     <Screen
       scroll
@@ -60,6 +62,7 @@ export function DeleteAccountScreen() {
           variant="danger"
           label={t('submit')}
           loading={isDeleting}
+          disabled={!isOnline}
           onPress={confirmDeletion}
         />
       }

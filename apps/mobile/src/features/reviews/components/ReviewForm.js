@@ -66,7 +66,7 @@ export function ReviewForm({ workerId, review }) {
   // `review` is live, and a new one arrives just before the screen closes.
   const [isEdit] = useState(review !== null);
   const { mutateAsync } = useSaveReview(workerId);
-  const { form, submit } = useDraftForm({
+  const { form, submitProps } = useDraftForm({
     draftKey: `review/${workerId}`,
     schema: reviewFormSchema,
     defaultValues: { rating: review?.rating ?? null, text: review?.text ?? '' },
@@ -84,7 +84,7 @@ export function ReviewForm({ workerId, review }) {
       <Screen
         scroll
         title={isEdit ? t('editor.editTitle') : t('editor.createTitle')}
-        footer={<Button label={submitLabel} onPress={submit} />}
+        footer={<Button label={submitLabel} {...submitProps} />}
       >
         {review?.hidden && <HiddenBanner hiddenReasons={review.hiddenReasons} />}
         <Card>

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useToast } from '@podmoga/mobile/core/components/index.js';
 import { useFormDraft } from '@podmoga/mobile/core/forms/index.js';
 import { useCloseScreen } from '@podmoga/mobile/core/hooks/index.js';
+import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useForm } from 'react-hook-form';
 
 /**
@@ -12,11 +13,13 @@ import { useForm } from 'react-hook-form';
  * @param {object} options.defaultValues
  * @param {(values: object) => Promise<unknown>} options.save A failure is shown as a toast.
  * @param {string} options.successMessage
- * @returns {{form: import('react-hook-form').UseFormReturn, submit: () => Promise<void>}}
+ * @returns {{form: import('react-hook-form').UseFormReturn,
+ *   submitProps: {onPress: () => Promise<void>, disabled: boolean}}} `submitProps` go to the button.
  */
 export function useDraftForm({ draftKey, schema, defaultValues, save, successMessage }) {
   const closeScreen = useCloseScreen();
   const toast = useToast();
+  const isOnline = useIsOnline();
   const form = useForm({ resolver: yupResolver(schema), defaultValues });
   const { clearDraft } = useFormDraft(draftKey, form);
 
@@ -32,5 +35,5 @@ export function useDraftForm({ draftKey, schema, defaultValues, save, successMes
     closeScreen();
   }
 
-  return { form, submit: form.handleSubmit(saveValues) };
+  return { form, submitProps: { onPress: form.handleSubmit(saveValues), disabled: !isOnline } };
 }

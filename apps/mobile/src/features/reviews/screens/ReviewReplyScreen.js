@@ -19,7 +19,7 @@ export function ReviewReplyScreen({ route }) {
   const formatEditDeadline = useFormatEditDeadline();
   const isEdit = review.reply !== null;
   const { mutateAsync } = useSaveReviewReply(review);
-  const { form, submit } = useDraftForm({
+  const { form, submitProps } = useDraftForm({
     draftKey: `reviewReply/${review.id}`,
     schema: reviewReplyFormSchema,
     defaultValues: { text: review.reply ?? '' },
@@ -37,7 +37,7 @@ export function ReviewReplyScreen({ route }) {
       <Screen
         scroll
         title={t('reply.title')}
-        footer={<Button label={submitLabel} onPress={submit} />}
+        footer={<Button label={submitLabel} {...submitProps} />}
       >
         <ReviewCard review={{ ...review, reply: null }} />
         <Card>
