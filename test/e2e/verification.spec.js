@@ -41,7 +41,7 @@ test('acceptance 11: an approved worker shows the verified badge', async ({
   await expect(employerPage.getByText('Паспорт проверен', { exact: true })).toBeVisible();
 });
 
-test('the whole document number reaches no request and no device storage', async ({
+test('the photos survive a restart, and the whole number reaches no request or storage', async ({
   factories,
   openApp,
   t,
@@ -53,11 +53,14 @@ test('the whole document number reaches no request and no device storage', async
   await fillPassportForm(page, t);
   expect(await readDeviceStorage(page)).not.toContain('345678');
 
+  await page.reload();
+  await expect(getButton(page, 'Селфи: Переснять')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Серия и номер' }).fill('45 12 345678');
   await submitDocuments(page, t);
 
   expect(requestBodies.join()).toContain('"passportMasked":"5678"');
   expect(requestBodies.join()).not.toContain('345678');
-  expect(await readDeviceStorage(page)).not.toContain('345678');
+  await expect.poll(() => readDeviceStorage(page)).not.toMatch(/345678|data:image/);
 });
 
 test('a rejected employer sees the reason and submits again', async ({

@@ -4,9 +4,12 @@ import {
   getButton,
   openCamera,
   openVerification,
+  takeDocumentPhoto,
   waitForModalFade,
 } from '@podmoga/test/e2e/steps/moderation.js';
 import { captureScreen, expect, test } from './support/index.js';
+
+const LONG_NAME = 'Александра-Виктория Константиновна Преображенская-Оболенская';
 
 async function expectHeading(page, name) {
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
@@ -45,6 +48,20 @@ test('worker form', async ({ factories, openApp, setOffline, t }) => {
   await captureScreen(page, 'verification-upload-failed');
 });
 
+test('form in Kazakhstan with a long name', async ({ factories, openApp, t }) => {
+  const profile = { published: false, birthYear: 1964 };
+  const user = await factories.createWorker({ cityId: 'almaty', displayName: LONG_NAME, profile });
+  const page = await openApp({ user });
+  await openVerification(page, t);
+  await takeDocumentPhoto(page, t, 'passport');
+  await page.getByText(t('verification:form.factsHint')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'verification-form-kazakhstan');
+
+  await getButton(page, t('ui:back')).click();
+  await expectHeading(page, t('verification:leave.title'));
+  await captureScreen(page, 'verification-leave');
+});
+
 test('employer form and camera states', async ({ factories, openApp, t }) => {
   const page = await openApp({ user: await factories.createEmployer() });
   await openVerification(page, t);
@@ -79,7 +96,7 @@ test('employer form and camera states', async ({ factories, openApp, t }) => {
 });
 
 test('statuses', async ({ db, factories, openApp, t }) => {
-  const worker = await factories.createWorker({ displayName: 'Марина' });
+  const worker = await factories.createWorker({ displayName: LONG_NAME });
   const { id } = await createPendingVerification(db, worker);
   const page = await openApp({ user: worker });
   await openVerification(page, t);

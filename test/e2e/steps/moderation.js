@@ -88,7 +88,9 @@ export async function takeDocumentPhoto(page, t, photo) {
 export async function fillPassportForm(page, t) {
   await takeDocumentPhoto(page, t, 'passport');
   await takeDocumentPhoto(page, t, 'selfie');
-  const numberField = page.getByRole('textbox', { name: t('verification:form.documentNumber') });
+  const numberField = page.getByRole('textbox', {
+    name: t('verification:documentNumber.RU.label'),
+  });
   await numberField.fill('4512 № 345678');
 }
 

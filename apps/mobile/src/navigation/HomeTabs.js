@@ -11,6 +11,7 @@ import { useReopenPickerScreen } from '../features/images/hooks/usePendingImage.
 import { MapScreen } from '../features/map/screens/MapScreen.js';
 import { SearchScreen } from '../features/search/screens/SearchScreen.js';
 import { MyItemsScreen } from '../features/vacancies/screens/MyItemsScreen.js';
+import { useResumeVerification } from '../features/verification/hooks/useVerificationDraft.js';
 import { renderScreenLayout } from './renderScreenLayout.js';
 
 const Tabs = createBottomTabNavigator();
@@ -60,6 +61,7 @@ export function HomeTabs() {
   const unreadCount = useUnreadConversationCount();
   useRecordActivity();
   useReopenPickerScreen();
+  useResumeVerification();
 
   function getTabOptions({ name, icon }) {
     const title = t(`tab.${name}`);

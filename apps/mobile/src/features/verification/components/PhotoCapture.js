@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCameraPermission } from '../hooks/useCameraPermission.js';
+import { useVerificationDraft } from '../hooks/useVerificationDraft.js';
 import { FramingGuide } from './FramingGuide.js';
 
 const ASPECT_RATIO = 3 / 4;
@@ -22,9 +23,10 @@ const ASPECT_RATIO = 3 / 4;
 const RESERVED_HEIGHT = 320;
 const CAMERA_STATUS = { STARTING: 'starting', READY: 'ready', FAILED: 'failed' };
 
-/** Takes a picture, and deletes its file unless the caller receives it through `acceptImage`. */
+/** Holds a picture, and deletes its file unless the caller receives it through `acceptImage`. */
 function useCapturedImage(onAccept) {
   const { imagePicker } = useAdapters();
+  const { recordPicture } = useVerificationDraft();
   const [image, setImage] = useState(null);
   const acceptedImageRef = useRef(null);
 
@@ -35,11 +37,16 @@ function useCapturedImage(onAccept) {
     [image, imagePicker],
   );
 
+  function showImage(picture) {
+    recordPicture(picture.uri);
+    setImage(picture);
+  }
+
   function acceptImage() {
     acceptedImageRef.current = image;
     onAccept(image);
   }
-  return { image, setImage, acceptImage };
+  return { image, showImage, acceptImage, clearImage: () => setImage(null) };
 }
 
 /**
@@ -56,7 +63,7 @@ export function PhotoCapture({ photo, onAccept, onClose }) {
   const isGranted = useCameraPermission();
   const cameraRef = useRef(null);
   const [cameraStatus, setCameraStatus] = useState(CAMERA_STATUS.STARTING);
-  const { image, setImage, acceptImage } = useCapturedImage(onAccept);
+  const { image, showImage, acceptImage, clearImage } = useCapturedImage(onAccept);
   const screenProps = { title: t(`photo.${photo}.title`), onBack: onClose, offlineBanner: false };
 
   async function takePicture() {
@@ -64,7 +71,7 @@ export function PhotoCapture({ photo, onAccept, onClose }) {
       const picture = await cameraRef.current.takePicture();
       // The camera was closed during the capture, so nothing else will delete this file.
       if (!cameraRef.current) await imagePicker.deleteImage(picture.uri);
-      else setImage(picture);
+      else showImage(picture);
     } catch {
       setCameraStatus(CAMERA_STATUS.FAILED);
     }
@@ -98,7 +105,7 @@ export function PhotoCapture({ photo, onAccept, onClose }) {
 
   const footer = image ? (
     <Row>
-      <Button flex variant="tonal" label={t('camera.retake')} onPress={() => setImage(null)} />
+      <Button flex variant="tonal" label={t('camera.retake')} onPress={clearImage} />
       <Button flex label={t('camera.accept')} onPress={acceptImage} />
     </Row>
   ) : (

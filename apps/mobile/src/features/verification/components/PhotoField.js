@@ -11,14 +11,13 @@ import {
 import { useFormField } from '@podmoga/mobile/core/forms/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoCapture } from './PhotoCapture.js';
 
 /**
- * The form field of one photo. Its file is deleted when it is replaced or the form closes.
+ * The form field of one photo. The file of a replaced photo is deleted at once.
  * @param {{photo: string, disabled: boolean}} props `photo` is a `VERIFICATION_PHOTO` value and the
  *   field's name.
  * @returns {import('react').ReactNode}
@@ -33,14 +32,8 @@ export function PhotoField({ photo, disabled }) {
   const actionLabel = t(image ? 'camera.retake' : 'form.addPhoto');
   const uri = image?.uri;
 
-  useEffect(
-    () => () => {
-      if (uri) imagePicker.deleteImage(uri);
-    },
-    [uri, imagePicker],
-  );
-
   function acceptImage(acceptedImage) {
+    if (uri) imagePicker.deleteImage(uri);
     onChange(acceptedImage);
     close();
   }
@@ -59,6 +52,8 @@ export function PhotoField({ photo, disabled }) {
               accessibilityLabel=""
               source={{ uri }}
               cachePolicy="none"
+              // The system may have cleared the file of a restored draft from its cache.
+              onError={() => onChange(null)}
               style={StyleSheet.absoluteFill}
             />
           ) : (

@@ -1,5 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { VERIFICATION_FORM_SCHEMAS, VERIFICATION_KIND, VERIFICATION_PHOTOS } from '@podmoga/domain';
+import { VERIFICATION_KIND, VERIFICATION_PHOTOS } from '@podmoga/domain';
 import {
   Banner,
   Card,
@@ -11,23 +10,25 @@ import {
   Text,
 } from '@podmoga/mobile/core/components/index.js';
 import { Form, FormTextField } from '@podmoga/mobile/core/forms/index.js';
+import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmLeave } from '../hooks/useConfirmLeave.js';
 import { useSubmitVerification } from '../hooks/useSubmitVerification.js';
+import { useVerificationForm } from '../hooks/useVerificationForm.js';
 import { PhotoField } from './PhotoField.js';
 import { SubmissionFooter } from './SubmissionFooter.js';
 
 function DocumentNumberField({ editable }) {
   const { t } = useTranslation('verification');
+  const { country } = useSession().city;
   return (
     <FormTextField
       name="documentNumber"
-      label={t('form.documentNumber')}
-      placeholder={t('form.documentNumberExample')}
-      hint={t('form.documentNumberHint')}
+      label={t(`documentNumber.${country}.label`)}
+      placeholder={t(`documentNumber.${country}.example`)}
+      hint={t(`documentNumber.${country}.hint`)}
       editable={editable}
       autoCapitalize="characters"
       // The keyboard's dictionary and the system's autofill would otherwise store the number.
@@ -55,7 +56,7 @@ function ProfileFacts({ identity: { displayName, birthYear } }) {
 }
 
 /**
- * Collects and submits the documents. It keeps no draft, so nothing of them is stored on the device.
+ * Collects and submits the documents.
  * @param {import('../hooks/useMyVerification.js').MyVerification} props
  * @returns {import('react').ReactNode}
  */
@@ -63,15 +64,9 @@ export function VerificationForm({ kind, identity, verification }) {
   const { t } = useTranslation('verification');
   const isPassport = kind === VERIFICATION_KIND.WORKER_PASSPORT;
   const photos = VERIFICATION_PHOTOS[kind];
-  const form = useForm({
-    resolver: yupResolver(VERIFICATION_FORM_SCHEMAS[kind]),
-    defaultValues: {
-      ...(isPassport ? { documentNumber: '' } : { displayName: identity.displayName }),
-      ...Object.fromEntries(photos.map((photo) => [photo, null])),
-    },
-  });
+  const { form, hasInput } = useVerificationForm(kind, identity.displayName);
   const submission = useSubmitVerification(kind);
-  useConfirmLeave(form.formState.isDirty && !submission.isSuccess);
+  useConfirmLeave(hasInput && !submission.isSuccess);
 
   const footer = (
     <SubmissionFooter

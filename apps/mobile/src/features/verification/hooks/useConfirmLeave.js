@@ -3,7 +3,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 /**
- * Asks before the screen closes with unsent documents, which have no draft.
+ * Asks before the screen closes with unsent documents, which closing erases.
  * @param {boolean} hasUnsentInput
  * @returns {void}
  */

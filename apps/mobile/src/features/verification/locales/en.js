@@ -5,15 +5,15 @@ export const en = {
     'Only you and a moderator see the photos. We delete them 30 days after the decision. The check is free.',
   photo: {
     passport: {
-      title: 'Passport photo',
-      hint: 'The pages with your photo',
-      guide: 'Lay the passport flat and fit the pages with your photo in the frame. Avoid glare.',
+      title: 'Photo of your ID',
+      hint: 'A passport or an identity card',
+      guide: 'Lay the ID flat with your photo facing up and fit it in the frame. Avoid glare.',
       check: 'Check that every corner is visible and the name and number are easy to read.',
-      required: 'Take a photo of your passport',
+      required: 'Take a photo of your ID',
     },
     selfie: {
       title: 'Selfie',
-      hint: 'To compare with the passport',
+      hint: 'To compare with the ID',
       guide: 'Face the light, take off dark glasses and fit your face in the oval.',
       check: 'Check that your whole face is visible and in focus.',
       required: 'Take a selfie',
@@ -46,16 +46,25 @@ export const en = {
     name: 'Name as on your ID',
     nameHint: 'It becomes your account name. The surname is optional.',
     addPhoto: 'Open camera',
-    documentNumber: 'Series and number',
-    documentNumberExample: 'For example, 45 12 345678',
-    documentNumberHint: 'We keep only the last 4 digits',
-    factsTitle: 'To be compared with the passport',
+    factsTitle: 'To be compared with your ID',
     facts: '{{displayName}}, born {{birthYear}}',
     factsHint: 'If this is wrong, edit your profile',
     submit: 'Submit for review',
     retry: 'Try sending again',
     uploading: 'Uploading photo {{number}} of {{total}}',
     submitting: 'Sending to a moderator',
+  },
+  documentNumber: {
+    RU: {
+      label: 'Series and number',
+      example: 'For example, 45 12 345678',
+      hint: 'We keep only the last 4 digits',
+    },
+    KZ: {
+      label: 'Document number',
+      example: 'For example, 012345678',
+      hint: 'Not your IIN. We keep only the last 4 digits',
+    },
   },
   leave: {
     title: 'Leave without sending?',
@@ -65,7 +74,7 @@ export const en = {
   },
   profileRequired: {
     title: 'Add your birth year first',
-    message: 'A moderator compares the name and birth year in your profile with the passport.',
+    message: 'A moderator compares the name and birth year in your profile with your ID.',
     action: 'Open profile',
   },
   status: {

@@ -1,11 +1,21 @@
 import { VERIFICATION_KIND } from '@podmoga/domain';
 import { EmptyState, QueryBoundary, Screen } from '@podmoga/mobile/core/components/index.js';
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VerificationForm } from '../components/VerificationForm.js';
 import { VerificationStatus } from '../components/VerificationStatus.js';
 import { useMyVerification } from '../hooks/useMyVerification.js';
+import { useVerificationDraft } from '../hooks/useVerificationDraft.js';
+
+/** No picture of a document outlives its submission or this screen. */
+function useDiscardDraft(isSubmitted) {
+  const discardDraft = useEffectEvent(useVerificationDraft().discardDraft);
+  useEffect(() => {
+    if (isSubmitted) discardDraft();
+  }, [isSubmitted]);
+  useEffect(() => () => discardDraft(), []);
+}
 
 /**
  * The identity check of the active role: its form, or the status of the last submission.
@@ -15,20 +25,22 @@ import { useMyVerification } from '../hooks/useMyVerification.js';
 export function VerificationScreen({ navigation }) {
   const { t } = useTranslation('verification');
   const query = useMyVerification();
+  const { draft, isDraftLoaded, updateDraft } = useVerificationDraft();
+  const verification = query.data?.verification;
   // A new submission has another `submittedAt`, which closes the form.
-  const [replacedSubmittedAt, setReplacedSubmittedAt] = useState(null);
+  const showsStatus =
+    Boolean(verification) && verification.submittedAt !== draft?.replacedSubmittedAt;
+  useDiscardDraft(showsStatus && isDraftLoaded);
 
-  if (!query.data) {
+  if (!query.data || !isDraftLoaded) {
     return (
-      <Screen title={t('title')}>
-        <QueryBoundary query={query} />
-      </Screen>
+      <Screen title={t('title')}>{query.data ? null : <QueryBoundary query={query} />}</Screen>
     );
   }
 
-  const { kind, verification, identity } = query.data;
-  if (verification && verification.submittedAt !== replacedSubmittedAt) {
-    const openForm = () => setReplacedSubmittedAt(verification.submittedAt);
+  const { kind, identity } = query.data;
+  if (showsStatus) {
+    const openForm = () => updateDraft({ replacedSubmittedAt: verification.submittedAt });
     return <VerificationStatus {...query.data} onResubmit={openForm} />;
   }
   if (kind === VERIFICATION_KIND.WORKER_PASSPORT && !identity.birthYear) {
