@@ -1,16 +1,19 @@
-import { COLLECTION } from '@podmoga/domain';
-import { collection, doc, documentId, query, setDoc, where } from 'firebase/firestore';
+import { COLLECTION, USER_LIST } from '@podmoga/domain';
+import { collection, doc, limit, query, setDoc } from 'firebase/firestore';
 import { awaitWrite } from './awaitWrite.js';
-import { subscribeToFirstMatch } from './subscriptions.js';
+import { subscribeToQuery } from './subscriptions.js';
 
 /** @typedef {import('./createFirebaseClient.js').FirebaseClient} FirebaseClient */
 /** @typedef {{userId: string, listId: string}} UserListKey `listId` is a `USER_LIST` value. */
+
+const LIST_COUNT = Object.keys(USER_LIST).length;
 
 function getListsReference({ firestore }, userId) {
   return collection(firestore, COLLECTION.USERS, userId, COLLECTION.LISTS);
 }
 
 /**
+ * All lists of a user share one query, which also reports a list's creation.
  * @param {FirebaseClient} firebase
  * @param {UserListKey} key
  * @param {(list: object | null) => void} onData Includes unacknowledged changes. `null` before the
@@ -19,8 +22,11 @@ function getListsReference({ firestore }, userId) {
  * @returns {() => void} Stops listening.
  */
 export function subscribeToUserList(firebase, { userId, listId }, onData, onError) {
-  const listQuery = query(getListsReference(firebase, userId), where(documentId(), '==', listId));
-  return subscribeToFirstMatch(listQuery, onData, onError);
+  return subscribeToQuery(
+    query(getListsReference(firebase, userId), limit(LIST_COUNT)),
+    (lists) => onData(lists.find(({ id }) => id === listId) ?? null),
+    onError,
+  );
 }
 
 /**
