@@ -33,12 +33,14 @@ test('names a missing setting', () => {
 });
 
 describe('the resolved native projects', () => {
+  let android;
   let manifest;
   let infoPlist;
 
   beforeAll(() => {
     const { modResults } = JSON.parse(runExpoConfig(EXAMPLE_SETTINGS).stdout)._internal;
-    manifest = modResults.android.manifest.manifest;
+    android = modResults.android;
+    manifest = android.manifest.manifest;
     infoPlist = modResults.ios.infoPlist;
   });
 
@@ -60,6 +62,15 @@ describe('the resolved native projects', () => {
 
   test('exclude the app from Android backups', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  test("give Android's dialogs the primary colour in both schemes", () => {
+    const createAccent = (value) => ({ $: { name: 'colorAccent' }, _: value });
+    const appTheme = android.styles.resources.style.find((style) => style.$.name === 'AppTheme');
+
+    expect(appTheme.item).toContainEqual(createAccent('@color/colorAccent'));
+    expect(android.colors.resources.color).toContainEqual(createAccent('#0369A1'));
+    expect(android.colorsNight.resources.color).toContainEqual(createAccent('#38BDF8'));
   });
 
   test('describe only the iOS permissions that the app uses', () => {

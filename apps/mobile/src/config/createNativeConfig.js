@@ -2,6 +2,7 @@ import englishLocale from '../../locales/en.json' with { type: 'json' };
 import packageJson from '../../package.json' with { type: 'json' };
 import { DARK_COLORS, LIGHT_COLORS } from '../core/theme/colors.js';
 import { NOTIFICATION_CHANNEL_ID } from './notificationChannel.js';
+import { withAccentColor } from './withAccentColor.js';
 
 // Requested by Expo's template or by a library's manifest for features that the app does not use.
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -72,6 +73,7 @@ function createPlugins(assetDirectory, mapsApiKeys) {
       'react-native-maps',
       { androidGoogleMapsApiKey: mapsApiKeys.android, iosGoogleMapsApiKey: mapsApiKeys.ios },
     ],
+    [withAccentColor, { light: LIGHT_COLORS.primary, dark: DARK_COLORS.primary }],
   ];
 }
 
