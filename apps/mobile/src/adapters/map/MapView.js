@@ -38,10 +38,14 @@ export function MapView({
   const pendingRegionRef = useRef(initialRegion);
   // Until the native map is ready, Android drops camera commands and can crash on padding.
   const [isReady, setIsReady] = useState(false);
+  // Android applies a new padding with `moveCamera`, which would stop an animation halfway.
+  const [animationPadding, setAnimationPadding] = useState(null);
+  const mapPadding = animationPadding ?? { ...NO_PADDING, ...padding };
 
   useImperativeHandle(ref, () => ({
     animateToRegion(region) {
       if (isReady) {
+        setAnimationPadding(mapPadding);
         mapRef.current.animateToRegion(toNativeRegion(region), ANIMATION_DURATION_MS);
       } else {
         pendingRegionRef.current = region;
@@ -54,6 +58,11 @@ export function MapView({
       mapRef.current.animateToRegion(toNativeRegion(pendingRegionRef.current), 0);
     }
   }, [isReady]);
+
+  function reportRegionChange(region, { isGesture }) {
+    setAnimationPadding(null);
+    onRegionChange?.(fromNativeRegion(region), { isGesture });
+  }
 
   function reportPress({ nativeEvent }) {
     // A marker's press event bubbles up to the map.
@@ -70,7 +79,7 @@ export function MapView({
         style={StyleSheet.absoluteFill}
         accessibilityLabel={accessibilityLabel}
         initialRegion={toNativeRegion(initialRegion)}
-        mapPadding={isReady ? { ...NO_PADDING, ...padding } : undefined}
+        mapPadding={isReady ? mapPadding : undefined}
         // The JSON style follows the theme; Android's own dark scheme is fixed when the map mounts.
         userInterfaceStyle="light"
         customMapStyle={createMapStyle(theme)}
@@ -84,9 +93,7 @@ export function MapView({
         onMapReady={() => setIsReady(true)}
         onMapLoaded={() => onLoad?.()}
         onPress={reportPress}
-        onRegionChangeComplete={(region, { isGesture }) =>
-          onRegionChange?.(fromNativeRegion(region), { isGesture })
-        }
+        onRegionChangeComplete={reportRegionChange}
       >
         {circle && (
           <Circle

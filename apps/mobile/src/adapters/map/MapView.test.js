@@ -79,6 +79,19 @@ test('applies a region that was requested before the native map was ready', () =
   expect(animateToRegion).toHaveBeenLastCalledWith({ ...NATIVE_REGION, latitude: 43.24 }, 0);
 });
 
+test('applies a new padding only after a running animation has ended', () => {
+  const ref = createRef();
+  const getBottomPadding = () => screen.getByLabelText('Карта').props.mapPadding.bottom;
+  renderReadyMap({ ref, padding: { bottom: 160 } });
+  act(() => ref.current.animateToRegion({ ...REGION, lat: 43.24 }));
+
+  screen.rerender(createMap({ ref, padding: { bottom: 12 } }));
+  expect(getBottomPadding()).toBe(160);
+
+  emitMapEvent('regionChangeComplete', { region: NATIVE_REGION, isGesture: false });
+  expect(getBottomPadding()).toBe(12);
+});
+
 test.each([true, false])('reports the end of a movement with isGesture %s', (isGesture) => {
   const onRegionChange = jest.fn();
   renderReadyMap({ onRegionChange });
