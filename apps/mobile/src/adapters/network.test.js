@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { network } from './network.js';
 
@@ -17,4 +18,14 @@ test.each([
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected, isInternetReachable: false });
 
   expect(listener).toHaveBeenLastCalledWith(expectedIsOnline);
+});
+
+test('reads the state again on a return to the foreground', () => {
+  network.subscribe(jest.fn());
+  const [, reportAppState] = AppState.addEventListener.mock.lastCall;
+
+  reportAppState('background');
+  reportAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
