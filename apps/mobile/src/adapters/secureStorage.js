@@ -21,9 +21,14 @@ function getChunkKeys(key, { version, chunkCount }) {
   return Array.from({ length: chunkCount }, (_, index) => `${encodeKey(key)}.${version}.${index}`);
 }
 
+// Android rejects an entry that its keystore can no longer decrypt. Firebase Auth would then never
+// finish starting, so the entry counts as missing and the user signs in again.
+function readEntry(storeKey) {
+  return SecureStore.getItemAsync(storeKey, STORE_OPTIONS).catch(() => null);
+}
+
 async function readHeader(key) {
-  const json = await SecureStore.getItemAsync(encodeKey(key), STORE_OPTIONS);
-  return json === null ? null : JSON.parse(json);
+  return JSON.parse(await readEntry(encodeKey(key)));
 }
 
 async function deleteEntries(storeKeys) {
@@ -37,9 +42,7 @@ async function readValue(key) {
   if (!header) {
     return null;
   }
-  const chunks = await Promise.all(
-    getChunkKeys(key, header).map((chunkKey) => SecureStore.getItemAsync(chunkKey, STORE_OPTIONS)),
-  );
+  const chunks = await Promise.all(getChunkKeys(key, header).map(readEntry));
   return chunks.includes(null) ? null : chunks.join('');
 }
 

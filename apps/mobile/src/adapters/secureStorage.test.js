@@ -1,10 +1,11 @@
 import { secureStorage } from './secureStorage.js';
 
 const mockEntries = new Map();
+const mockGetValue = jest.fn();
 const mockSetValue = jest.fn();
 
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
-  getValueWithKeyAsync: async (key) => mockEntries.get(key) ?? null,
+  getValueWithKeyAsync: (key) => mockGetValue(key),
   setValueWithKeyAsync: (value, key) => mockSetValue(key, value),
   deleteValueWithKeyAsync: async (key) => mockEntries.delete(key),
 }));
@@ -18,6 +19,7 @@ async function storeEntry(key, value) {
 
 beforeEach(() => {
   mockEntries.clear();
+  mockGetValue.mockImplementation(async (key) => mockEntries.get(key) ?? null);
   mockSetValue.mockImplementation(storeEntry);
 });
 
@@ -73,4 +75,20 @@ test('keeps the previous value when a write fails halfway', async () => {
   await expect(secureStorage.setItem(AUTH_KEY, 'b'.repeat(2000))).rejects.toThrow('disk full');
 
   expect(await secureStorage.getItem(AUTH_KEY)).toBe('a'.repeat(2000));
+});
+
+test('reads an entry that cannot be decrypted as missing', async () => {
+  await secureStorage.setItem(AUTH_KEY, 'session');
+  mockGetValue.mockRejectedValueOnce(new Error('Could not decrypt the value'));
+
+  expect(await secureStorage.getItem(AUTH_KEY)).toBeNull();
+});
+
+test('replaces an entry that cannot be decrypted', async () => {
+  await secureStorage.setItem(AUTH_KEY, 'old session');
+  mockGetValue.mockRejectedValueOnce(new Error('Could not decrypt the value'));
+
+  await secureStorage.setItem(AUTH_KEY, 'new session');
+
+  expect(await secureStorage.getItem(AUTH_KEY)).toBe('new session');
 });
