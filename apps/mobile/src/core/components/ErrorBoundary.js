@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,13 +7,21 @@ import { Screen } from './Screen.js';
 
 function CrashScreen({ onRetry }) {
   const { t } = useTranslation('ui');
+  const queryClient = useQueryClient();
+
+  // Stored data of an unexpected shape would crash the screen again before it is fetched anew.
+  function retryWithoutCache() {
+    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+    onRetry();
+  }
+
   return (
     <Screen scroll>
       <EmptyState
         icon="construct-outline"
         title={t('crash.title')}
         message={t('crash.message')}
-        action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
+        action={{ label: t('retry'), icon: 'refresh', onPress: retryWithoutCache }}
       />
     </Screen>
   );

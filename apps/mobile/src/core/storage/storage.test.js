@@ -55,3 +55,14 @@ it('restores a stored state and shares its updates by key', async () => {
   expect(result.current[1][0]).toBe(5);
   expect(await storage.getItem('count')).toBe(5);
 });
+
+it('updates the initial value in place of a stored value that is not valid', async () => {
+  const storage = createUserStorage('first');
+  await storage.setItem('count', { total: 4 });
+  const { result } = renderWithStorage(() => useStoredState('count', 0, Number.isInteger), storage);
+  await waitFor(() => expect(result.current[2]).toBe(true));
+
+  act(() => result.current[1]((count) => count + 1));
+
+  expect(result.current[0]).toBe(1);
+});

@@ -40,26 +40,30 @@ function getStore(storage, key) {
   return stores.get(key);
 }
 
+function resolveValue(storedValue, { initialValue, isValid }) {
+  const value = storedValue ?? initialValue;
+  return isValid(value) ? value : initialValue;
+}
+
 /**
  * `useState` that survives a restart. Components that use one `key` share its value.
  * @template T
  * @param {string} key
  * @param {T} initialValue Read on mount; used while nothing is stored, and after setting `null`.
- * @param {(value: unknown) => boolean} [isValid] A value that fails it counts as missing.
+ * @param {(value: unknown) => boolean} [isValid] Read on mount. A value that fails it counts as missing.
  * @returns {[T, (update: T | ((value: T) => T)) => void, boolean]} The value, its setter, and
  *   whether the storage has been read.
  */
 export function useStoredState(key, initialValue, isValid = acceptAnyValue) {
   const store = getStore(useUserStorage(), key);
-  const [defaultValue] = useState(initialValue);
+  const [options] = useState({ initialValue, isValid });
   const value = useSyncExternalStore(store.subscribe, store.getValue);
   const setValue = useCallback(
     (update) => {
-      const currentValue = store.getValue() ?? defaultValue;
+      const currentValue = resolveValue(store.getValue(), options);
       store.setValue(typeof update === 'function' ? update(currentValue) : update);
     },
-    [store, defaultValue],
+    [store, options],
   );
-  const storedValue = value ?? defaultValue;
-  return [isValid(storedValue) ? storedValue : defaultValue, setValue, value !== undefined];
+  return [resolveValue(value, options), setValue, value !== undefined];
 }
