@@ -1,3 +1,5 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { AppProviders } from './AppProviders.js';
@@ -16,9 +18,12 @@ import { TRANSLATIONS } from './translations/index.js';
  */
 
 function SplashScreenHider({ system }) {
+  // Until its font has loaded an icon takes no room, and the first screen would jump.
+  const [isFontLoaded, fontError] = useFonts(Ionicons.font);
+  const isReady = isFontLoaded || fontError !== null;
   useEffect(() => {
-    system.hideSplashScreen();
-  }, [system]);
+    if (isReady) system.hideSplashScreen();
+  }, [system, isReady]);
   return null;
 }
 

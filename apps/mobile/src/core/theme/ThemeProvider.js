@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { createNavigationTheme, createPaperTheme } from './libraryThemes.js';
@@ -22,7 +22,8 @@ export function ThemeProvider({ children }) {
   return (
     <ThemeContext value={theme}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-        {children}
+        {/* It shows while a change of account renders no screen. */}
+        <View style={{ flex: 1, backgroundColor: theme.colors.background }}>{children}</View>
       </PaperProvider>
     </ThemeContext>
   );
