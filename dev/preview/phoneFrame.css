@@ -63,3 +63,8 @@ body::after {
 * {
   scrollbar-width: none;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
