@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { createStyles, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 const ICON_BY_TONE = {
   neutral: 'information-circle-outline',
@@ -28,6 +29,7 @@ export function Banner({
 }) {
   const styles = useStyles();
   const { background, foreground } = useTheme().tones[tone];
+  useAnnouncement(tone === 'error' && message);
   const content = (
     <View style={[styles.banner, { backgroundColor: background }]}>
       <Icon inline name={icon} color={foreground} />

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -18,6 +19,21 @@ function UnmountListener({ onUnmount }) {
   return null;
 }
 
+/** Unlike `useIsFocused`, also works outside a navigator, where it is always true. */
+function useIsScreenFocused() {
+  const navigation = use(NavigationContext);
+  const subscribe = useCallback(
+    (listener) => {
+      const unsubscribers = ['focus', 'blur'].map((type) =>
+        navigation?.addListener(type, listener),
+      );
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
 /**
  * A full-window modal that the backdrop and Android's back button close. `onHidden` runs once
  * another modal or a system picker can be presented. Other props go to react-native-modal.
@@ -28,9 +44,11 @@ function UnmountListener({ onUnmount }) {
 export function BaseModal({ visible, onClose, onHidden, label, style, children, ...props }) {
   const { colors } = useTheme();
   const { width, height } = useSafeAreaFrame();
+  // A native modal would stay above the screen that a tapped notification opens.
+  const isScreenFocused = useIsScreenFocused();
   return (
     <Modal
-      isVisible={visible}
+      isVisible={visible && isScreenFocused}
       aria-label={label}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}

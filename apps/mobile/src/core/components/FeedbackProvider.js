@@ -9,7 +9,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../errors/index.js';
 import { ConfirmDialog } from './ConfirmDialog.js';
@@ -23,6 +23,8 @@ function useConfirmDialog() {
   const resolveRef = useRef(null);
 
   const confirm = useCallback((options) => {
+    // The keyboard would cover the dialog's buttons.
+    Keyboard.dismiss();
     resolveRef.current?.(false);
     setRequest({ options, answer: null });
     return new Promise((resolve) => {
@@ -53,7 +55,6 @@ function useToastMessage() {
   const [current, setCurrent] = useState(null);
 
   const showToast = useCallback((toastProps) => {
-    AccessibilityInfo.announceForAccessibility(toastProps.message);
     setCurrent((previous) => ({ toastProps, id: (previous?.id ?? 0) + 1 }));
   }, []);
 

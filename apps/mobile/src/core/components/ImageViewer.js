@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +22,7 @@ export function ImageViewer({ visible, onClose, uri, title }) {
   const { top } = useSafeAreaInsets();
   return (
     <BaseModal visible={visible} onClose={onClose} label={title}>
+      <StatusBar style="light" />
       <GestureHandlerRootView style={styles.viewer}>
         {uri ? <ZoomableImage key={uri} uri={uri} label={title} /> : null}
         <Row justify="space-between" style={[styles.header, { paddingTop: top }]}>

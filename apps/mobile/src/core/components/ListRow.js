@@ -112,7 +112,13 @@ export function SwitchRow({ title, subtitle, icon, value, onValueChange, disable
       >
         <RowContent icon={icon} title={title} subtitle={subtitle} />
       </Pressable>
-      <Switch aria-label={title} value={value} onValueChange={onValueChange} disabled={disabled} />
+      {/* React Native's Switch ignores `aria-label`. */}
+      <Switch
+        accessibilityLabel={title}
+        value={value}
+        onValueChange={onValueChange}
+        disabled={disabled}
+      />
     </View>
   );
 }

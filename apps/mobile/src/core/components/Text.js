@@ -22,12 +22,15 @@ export function Text({
   align,
   bold,
   maxFontSizeMultiplier = MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE,
+  'aria-live': liveRegion,
   style,
   ...props
 }) {
   const theme = useTheme();
   return (
     <NativeText
+      // React Native's Text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, use(MaxFontScaleContext))}
       style={[
         theme.typography[variant],

@@ -5,6 +5,7 @@ import { createStyles } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
@@ -19,6 +20,7 @@ const LONG_DURATION_MS = 7000;
 export function Toast({ message, isError, action, onDismiss }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  useAnnouncement(message);
   return (
     <Snackbar
       visible

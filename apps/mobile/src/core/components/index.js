@@ -35,5 +35,6 @@ export { StatRow } from './StatRow.js';
 export { Tag, TagRow } from './Tag.js';
 export { Text, TextLink } from './Text.js';
 export { Touchable } from './Touchable.js';
+export { useAnnouncement } from './useAnnouncement.js';
 export { useDisclosure } from './useDisclosure.js';
 export { VerifiedBadge } from './VerifiedBadge.js';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Row, Text } from '../components/index.js';
+import { Row, Text, useAnnouncement } from '../components/index.js';
 import { createStyles } from '../theme/index.js';
 
 /**
@@ -17,6 +17,7 @@ import { createStyles } from '../theme/index.js';
 export function Field({ label, optional, hint, error, counter, style, ref, children }) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
+  useAnnouncement(error && label ? `${label}: ${error}` : error);
   const note = error || hint;
   return (
     <View ref={ref} collapsable={false} style={[styles.field, style]}>
@@ -35,7 +36,6 @@ export function Field({ label, optional, hint, error, counter, style, ref, child
         <Row align="flex-start">
           <Text
             role={error ? 'alert' : undefined}
-            aria-live={error ? 'polite' : undefined}
             variant="secondary"
             tone={error ? 'error' : 'secondary'}
             style={styles.note}
