@@ -1,17 +1,15 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { NOTIFICATION_CHANNEL_ID } from '../config/notificationChannel.js';
-
 function toPayload(notification) {
   const { title, body, data } = notification.request.content;
   return { title, body, data: { target: data?.target } };
 }
 
-async function requestPermission({ channelName }) {
+async function requestPermission({ channelId, channelName }) {
   // Android 13 shows the permission prompt only after a channel exists.
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL_ID, {
+    await Notifications.setNotificationChannelAsync(channelId, {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
     });
@@ -22,6 +20,22 @@ async function requestPermission({ channelName }) {
 async function register() {
   const { data, type } = await Notifications.getDevicePushTokenAsync();
   return { token: data, platform: type };
+}
+
+/** Android lets an app lower a channel's importance, but never raise it again. */
+function muteChannel({ id, name }) {
+  const importance = Notifications.AndroidImportance.NONE;
+  return Notifications.setNotificationChannelAsync(id, { name, importance });
+}
+
+async function unregister() {
+  const channels =
+    Platform.OS === 'android' ? await Notifications.getNotificationChannelsAsync() : [];
+  // FCM invalidates a token only online. Until then, muted channels keep its pushes off the screen.
+  await Promise.all(channels.map(muteChannel));
+  await Notifications.dismissAllNotificationsAsync();
+  await Notifications.unregisterForNotificationsAsync();
+  await Promise.all(channels.map(({ id }) => Notifications.deleteNotificationChannelAsync(id)));
 }
 
 function onMessage(listener) {
@@ -66,7 +80,7 @@ export const pushGateway = {
   getPermission: () => Notifications.getPermissionsAsync(),
   requestPermission,
   register,
-  unregister: () => Notifications.unregisterForNotificationsAsync(),
+  unregister,
   onMessage,
   onOpen,
   setForegroundFilter,

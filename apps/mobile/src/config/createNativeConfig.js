@@ -1,7 +1,6 @@
 import englishLocale from '../../locales/en.json' with { type: 'json' };
 import packageJson from '../../package.json' with { type: 'json' };
 import { DARK_COLORS, LIGHT_COLORS } from '../core/theme/colors.js';
-import { NOTIFICATION_CHANNEL_ID } from './notificationChannel.js';
 import { withAccentColor } from './withAccentColor.js';
 
 // Requested by Expo's template or by a library's manifest for features that the app does not use.
@@ -66,7 +65,6 @@ function createPlugins(assetDirectory, mapsApiKeys) {
       {
         icon: `${assetDirectory}/notification-icon.png`,
         color: LIGHT_COLORS.primary,
-        defaultChannel: NOTIFICATION_CHANNEL_ID,
       },
     ],
     [

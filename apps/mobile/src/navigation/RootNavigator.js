@@ -6,6 +6,7 @@ import { useNavigationTheme } from '../core/theme/index.js';
 import { AccountLoadingScreen } from '../features/account/screens/AccountLoadingScreen.js';
 import { RoleChoiceScreen } from '../features/account/screens/RoleChoiceScreen.js';
 import { signedOutScreens } from '../features/auth/screens.js';
+import { useUnregisterSignedOutDevice } from '../features/notifications/hooks/useUnregisterSignedOutDevice.js';
 import { ScreenStack } from './ScreenStack.js';
 import { SignedInNavigator } from './SignedInNavigator.js';
 
@@ -19,6 +20,7 @@ export function RootNavigator() {
   const { userId, user, activeRole } = useSession();
   const theme = useNavigationTheme();
   const [hasShownRoleChoice, setHasShownRoleChoice] = useState(false);
+  useUnregisterSignedOutDevice();
 
   if (!userId) {
     return (

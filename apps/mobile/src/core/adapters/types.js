@@ -146,9 +146,9 @@
 /**
  * @typedef {object} PushGateway
  * @property {() => Promise<Permission>} getPermission
- * @property {(options: {channelName: string}) => Promise<Permission>} requestPermission `channelName` is the translated name of the notification channel in Android's settings.
+ * @property {(options: {channelId: string, channelName: string}) => Promise<Permission>} requestPermission Also creates the Android notification channel; `channelName` is its translated name in the system settings.
  * @property {() => Promise<{token: string, platform: 'ios' | 'android'}>} register Returns the APNs or FCM token.
- * @property {() => Promise<void>} unregister Invalidates the token.
+ * @property {() => Promise<void>} unregister Removes the displayed notifications and invalidates the token. Offline it rejects on Android, and leaves the existing channels muted for good.
  * @property {(listener: (payload: PushPayload) => void) => Unsubscribe} onMessage A notification arrived in the foreground.
  * @property {(listener: (payload: PushPayload) => void) => Unsubscribe} onOpen A notification was tapped; a tap that launched the app is delivered once, on subscription.
  * @property {(shouldShow: (payload: PushPayload) => boolean) => void} setForegroundFilter Decides which notifications the system displays in the foreground; none until it is set.
