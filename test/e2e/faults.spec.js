@@ -1,3 +1,4 @@
+import { getMessage, openThread, sendMessage } from './steps/chat.js';
 import { createReviewedWorker, getReview, openWorkerProfile } from './steps/reviews.js';
 import { openVacancy, openVacancyPreview } from './steps/vacancies.js';
 import { expect, test } from './support/index.js';
@@ -107,4 +108,36 @@ test("a retry after Firestore's answers were lost stores one review", async ({
   expect(await readDocuments(db, 'reviews', ['workerId', worker.id])).toMatchObject([
     { rating: 4, text },
   ]);
+});
+
+test('stored data in an unknown format stops nothing and loses no queued message', async ({
+  db,
+  factories,
+  openApp,
+  setOffline,
+}) => {
+  const text = 'Могу выйти с понедельника';
+  const employer = await factories.createEmployer();
+  const worker = await factories.createWorker();
+  const conversation = await factories.createConversation(employer, worker);
+  const page = await openApp({ user: worker });
+  const appUrl = page.url();
+  await openThread(page, employer.displayName);
+  await expect(page.getByRole('article')).toHaveCount(1);
+  await setOffline(page, true);
+  await sendMessage(page, text);
+  await page.goto('about:blank');
+  await setOffline(page, false);
+
+  await page.addInitScript(() => {
+    const keys = Object.keys(localStorage).filter((key) => /^user:[^:]+:(?!chatQueue)/.test(key));
+    for (const key of keys) localStorage.setItem(key, '{"version":0}');
+  });
+  await page.goto(appUrl);
+
+  await openThread(page, employer.displayName);
+  await expect(getMessage(page, text).getByRole('img', { name: 'Отправлено' })).toBeVisible();
+  expect(
+    await readDocuments(db, `conversations/${conversation.id}/messages`, ['text', text]),
+  ).toHaveLength(1);
 });

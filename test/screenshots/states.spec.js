@@ -24,6 +24,9 @@ const SCREENS = [
   ['verification', worker, 'Verification'],
   ['moderation-queue', moderator, 'ModerationQueue'],
   ['moderated-users', moderator, 'ModeratedUsers'],
+  ['verification-detail', moderator, 'VerificationDetail', { itemId: 'missing' }],
+  ['report-detail', moderator, 'ReportDetail', { itemId: 'missing' }],
+  ['audit-log', moderator, 'AuditLog'],
 ];
 
 function openScreen(page, target) {
