@@ -6,6 +6,8 @@ import { Illustration } from './Illustration.js';
 import { Column } from './Layout.js';
 import { Text } from './Text.js';
 
+const COMPACT_SIZE = 104;
+
 /**
  * @typedef {{label: string, onPress: () => unknown, icon?: string}} Action Props of a Button.
  */
@@ -31,7 +33,8 @@ export function EmptyState({
 }) {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
-  const illustrationSize = (compact ? 104 : Math.min(208, height * 0.24)) / Math.min(fontScale, 2);
+  const fullSize = Math.min(208, height * 0.24) / Math.max(fontScale, 1);
+  const illustrationSize = compact ? COMPACT_SIZE : Math.max(fullSize, COMPACT_SIZE);
   return (
     <View style={[styles.state, style]}>
       <Illustration icon={icon} tone={tone} categories={categories} size={illustrationSize} />

@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../theme/index.js';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from './fontScale.js';
 import { OfflineBanner } from './OfflineBanner.js';
 import { ScreenHeader } from './ScreenHeader.js';
 import { ScrollContainer } from './ScrollContainer.js';
@@ -25,12 +26,12 @@ export function useBottomInset() {
   return use(BottomInsetContext);
 }
 
-function Footer({ bottomInset, children, ...props }) {
+function Footer({ bottomInset, children }) {
   const styles = useStyles();
   const { spacing } = useTheme();
   return (
-    <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]} {...props}>
-      {children}
+    <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }

@@ -74,7 +74,11 @@ export function Sheet({
           ) : (
             <View style={styles.fixedBody}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
+            </View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
       <FeedbackOutlet />

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-/** The limit of text that does not scroll, such as a header, so that the content keeps its room. */
+/** The limit of text that does not scroll, such as a header or footer, so that the content keeps its room. */
 export const BAR_MAX_FONT_SCALE = 1.4;
 
 const LARGE_FONT_SCALE = 1.3;
