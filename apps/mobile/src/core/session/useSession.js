@@ -17,6 +17,7 @@ export const SIGN_OUT_REASON = { BLOCKED: 'blocked', DELETED: 'deleted' };
  * @property {Record<string, boolean>} notificationSettings
  * @property {boolean} blocked
  * @property {boolean} deleting
+ * @property {number} [messagesPausedUntil] Set by the server once the user reaches `MESSAGE_RATE_LIMIT`.
  */
 
 /**

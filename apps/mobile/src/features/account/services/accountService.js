@@ -2,9 +2,9 @@ import { COLLECTION } from '@podmoga/domain';
 import {
   awaitWrite,
   callFunction,
-  subscribeToDocument,
+  subscribeToFirstMatch,
 } from '@podmoga/mobile/core/firebase/index.js';
-import { doc, updateDoc } from 'firebase/firestore';
+import { collection, doc, documentId, query, updateDoc, where } from 'firebase/firestore';
 
 /** @typedef {import('@podmoga/mobile/core/firebase/createFirebaseClient.js').FirebaseClient} FirebaseClient */
 
@@ -43,5 +43,10 @@ export function recordActivity(firebase) {
  * @returns {() => void}
  */
 export function subscribeToPublicUser({ firestore }, userId, onData, onError) {
-  return subscribeToDocument(doc(firestore, COLLECTION.PUBLIC_USERS, userId), onData, onError);
+  const publicUsers = collection(firestore, COLLECTION.PUBLIC_USERS);
+  return subscribeToFirstMatch(
+    query(publicUsers, where(documentId(), '==', userId)),
+    onData,
+    onError,
+  );
 }
