@@ -7,6 +7,7 @@ import {
   sendMessage,
   submitInvitation,
 } from './steps/chat.js';
+import { getButton } from './steps/moderation.js';
 import { openWorkerProfile } from './steps/reviews.js';
 import { getResult } from './steps/search.js';
 import { openVacancy } from './steps/vacancies.js';
@@ -20,8 +21,6 @@ const test = base.extend({
   worker: async ({ factories }, provide) =>
     provide(await factories.createWorker({ displayName: 'Марина', ...PHONE_FIELDS })),
 });
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function blockFromMenu(page, menuLabel = 'Ещё') {
   await getButton(page, menuLabel).click();

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@podmoga/domain';
 import { expect, test as base } from '@podmoga/test/e2e/support/index.js';
+import { getButton } from './steps/moderation.js';
 import {
   createReviewedWorker,
   getReview,
@@ -15,7 +16,6 @@ const test = base.extend({
     provide(await factories.createEmployer({ displayName: 'Елена' })),
 });
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getReviewField = (page) => page.getByRole('textbox', { name: 'Текст отзыва' });
 const getReplyField = (page) => page.getByRole('textbox', { name: 'Текст ответа' });
 

@@ -7,8 +7,7 @@ import {
   test,
   TEST_LOGINS,
 } from '@podmoga/test/screenshots/support/index.js';
-
-const LONG_NAME = 'Александра-Виктория Константиновна Преображенская-Оболенская';
+import { LONG_NAME } from './longName.js';
 
 async function openAccount({ openApp, t }, user) {
   const page = await openApp({ user });

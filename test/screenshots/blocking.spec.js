@@ -1,10 +1,11 @@
 import { openAccountItem } from '@podmoga/test/e2e/steps/account.js';
 import { chooseThreadAction } from '@podmoga/test/e2e/steps/chat.js';
 import { openWorkerProfile } from '@podmoga/test/e2e/steps/reviews.js';
+import { LONG_NAME } from './longName.js';
 import { captureScreen, expect, test } from './support/index.js';
 
 test('blocked people', async ({ factories, openApp, db, t }) => {
-  const names = ['Игорь', 'Александра-Виктория Константиновна Преображенская'];
+  const names = ['Игорь', LONG_NAME];
   const [employer, ...others] = await Promise.all(
     ['Елена', ...names].map((displayName) => factories.createEmployer({ displayName })),
   );

@@ -9,9 +9,9 @@ import {
   selectQueue,
   waitForModalFade,
 } from '@podmoga/test/e2e/steps/moderation.js';
+import { LONG_NAME } from './longName.js';
 import { captureScreen, expect, test, TEST_LOGINS } from './support/index.js';
 
-const LONG_NAME = 'Александра-Виктория Константиновна Преображенская-Оболенская';
 const LONG_COMMENT = ''.padEnd(
   REPORT_LIMITS.COMMENT_MAX_LENGTH,
   'Просят перевести деньги заранее. ',

@@ -1,13 +1,13 @@
 import { DAY_MS, LIMITS, REVIEW_REPLY_MAX_LENGTH } from '@podmoga/domain';
+import { getButton } from '@podmoga/test/e2e/steps/moderation.js';
 import {
   createReviewedWorker,
   getReview,
   openMyReviews,
   openWorkerProfile,
 } from '@podmoga/test/e2e/steps/reviews.js';
+import { LONG_NAME } from './longName.js';
 import { captureScreen, expect, test } from './support/index.js';
-
-const LONG_NAME = 'Александра-Виктория Константиновна Преображенская-Оболенская';
 
 function buildReviews() {
   const reply = { reply: 'Спасибо! Мише большой привет.', replyAt: new Date() };
@@ -25,8 +25,6 @@ function buildReviews() {
     { authorName: 'Игорь', rating: 5 },
   ];
 }
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('reviews of a worker', async ({ factories, openApp, t }) => {
   const worker = await createReviewedWorker(factories, buildReviews());

@@ -7,9 +7,8 @@ import {
   takeDocumentPhoto,
   waitForModalFade,
 } from '@podmoga/test/e2e/steps/moderation.js';
+import { LONG_NAME } from './longName.js';
 import { captureScreen, expect, test } from './support/index.js';
-
-const LONG_NAME = 'Александра-Виктория Константиновна Преображенская-Оболенская';
 
 async function expectHeading(page, name) {
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { openAccountItem } from './account.js';
 
 /** @typedef {import('@playwright/test').Page} Page */
 /** @typedef {import('i18next').TFunction} TFunction */
@@ -22,18 +23,13 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
-async function openAccountRow(page, t, name) {
-  await page.getByRole('tab', { name: t('common:tab.Account') }).click();
-  await page.getByRole('button', { name }).click();
-}
-
 /**
  * @param {Page} page On any tab.
  * @param {TFunction} t
  * @returns {Promise<void>}
  */
 export function openVerification(page, t) {
-  return openAccountRow(page, t, t('account:verification'));
+  return openAccountItem(page, t('account:verification'));
 }
 
 /**
@@ -43,7 +39,7 @@ export function openVerification(page, t) {
  * @returns {Promise<void>}
  */
 export async function openQueue(page, t, queue) {
-  await openAccountRow(page, t, t('account:moderationQueue'));
+  await openAccountItem(page, t('account:moderationQueue'));
   await selectQueue(page, t, queue);
 }
 

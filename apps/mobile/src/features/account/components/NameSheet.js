@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { displayNameFormSchema } from '@podmoga/domain';
 import { Button, Sheet, useConfirm } from '@podmoga/mobile/core/components/index.js';
 import { Form } from '@podmoga/mobile/core/forms/index.js';
+import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ function NameForm({ isVerified, onSaved }) {
   const { t } = useTranslation('account');
   const { user } = useSession();
   const confirm = useConfirm();
+  const isOnline = useIsOnline();
   const updateUser = useUpdateUser();
   const form = useForm({
     resolver: yupResolver(displayNameFormSchema),
@@ -35,7 +37,12 @@ function NameForm({ isVerified, onSaved }) {
   return (
     <Form form={form}>
       <NameField autoFocus onSubmitEditing={saveName} />
-      <Button label={t('common:action.save')} loading={updateUser.isPending} onPress={saveName} />
+      <Button
+        label={t('common:action.save')}
+        loading={updateUser.isPending}
+        disabled={!isOnline}
+        onPress={saveName}
+      />
     </Form>
   );
 }

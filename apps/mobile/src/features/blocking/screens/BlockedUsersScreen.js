@@ -83,4 +83,4 @@ export function BlockedUsersScreen() {
   );
 }
 
-const useStyles = createStyles(() => ({ person: { flexGrow: 1, flexShrink: 1, flexBasis: 160 } }));
+const useStyles = createStyles(() => ({ person: { flex: 1, minWidth: 160 } }));

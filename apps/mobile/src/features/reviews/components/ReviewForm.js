@@ -8,6 +8,7 @@ import {
   Screen,
   StarInput,
   Text,
+  useAnnouncement,
 } from '@podmoga/mobile/core/components/index.js';
 import { useImageUrl } from '@podmoga/mobile/core/firebase/hooks.js';
 import { Form, FormTextField, useFormField } from '@podmoga/mobile/core/forms/index.js';
@@ -39,6 +40,7 @@ function WorkerIdentity({ workerId }) {
 function RatingField() {
   const { t } = useTranslation('reviews');
   const { value, onChange, error, fieldRef } = useFormField('rating');
+  useAnnouncement(error);
   const caption = value ? t(`editor.ratingName.${value}`) : t('editor.ratingPrompt');
   return (
     <View ref={fieldRef} collapsable={false}>

@@ -6,6 +6,7 @@ import {
   Icon,
   Text,
   Touchable,
+  useAnnouncement,
   useDisclosure,
 } from '@podmoga/mobile/core/components/index.js';
 import { useFormField } from '@podmoga/mobile/core/forms/index.js';
@@ -30,7 +31,9 @@ export function PhotoField({ photo, disabled }) {
   const { open, close, sheetProps } = useDisclosure();
   const title = t(`photo.${photo}.title`);
   const actionLabel = t(image ? 'camera.retake' : 'form.addPhoto');
+  const errorText = error && t(`photo.${photo}.required`);
   const uri = image?.uri;
+  useAnnouncement(errorText);
 
   function acceptImage(acceptedImage) {
     if (uri) imagePicker.deleteImage(uri);
@@ -76,7 +79,7 @@ export function PhotoField({ photo, disabled }) {
       </Touchable>
       {error ? (
         <Text role="alert" variant="secondary" tone="error" style={styles.error}>
-          {t(`photo.${photo}.required`)}
+          {errorText}
         </Text>
       ) : null}
       <BaseModal label={title} {...sheetProps}>
