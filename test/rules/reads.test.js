@@ -22,6 +22,7 @@ const READERS_BY_PATH = {
   'users/worker/lists/blockedUsers': ['worker'],
   'users/worker/savedSearches/first': ['worker'],
   'users/worker/notifications/first': ['worker'],
+  'users/worker/hiddenMessages/employer_worker_first': [],
   'users/worker/hiddenReplies/worker_employer': [],
   'publicUsers/worker': SIGNED_IN,
   'deviceTokens/worker_phone': ['worker'],

@@ -65,6 +65,7 @@ export const DOCUMENTS = {
   'users/worker/lists/blockedUsers': { userIds: [] },
   'users/worker/savedSearches/first': { category: 'nanny' },
   'users/worker/notifications/first': { kind: 'hired', read: false },
+  'users/worker/hiddenMessages/employer_worker_first': { text: 'Переведите залог' },
   'users/worker/hiddenReplies/worker_employer': { text: 'Неправда' },
   'publicUsers/worker': { displayName: 'Анна', verified: false },
   'deviceTokens/worker_phone': { userId: 'worker', token: 'token', platform: 'ios' },

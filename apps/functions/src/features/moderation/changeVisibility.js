@@ -1,4 +1,5 @@
 import { buildHiddenFields, COLLECTION, REPORT_TARGET_TYPE } from '@podmoga/domain';
+import { changeMessageVisibility } from '../chat/changeMessageVisibility.js';
 import { getTargetPath } from './reportTargets.js';
 
 /** A reply shares its review's public document, so its text moves out while it is hidden. */
@@ -22,8 +23,9 @@ async function changeReplyVisibility(db, transaction, { reference, content: revi
 }
 
 /**
- * Hides or restores a reported target. A restore reads, so it must precede the transaction's
- * other writes.
+ * Hides or restores a reported target. Restoring a reply and any change of a message read, so they
+ * must precede the transaction's other writes. A message has one possible reporter, so it is never
+ * hidden automatically.
  * @param {FirebaseFirestore.Firestore} db
  * @param {FirebaseFirestore.Transaction} transaction
  * @param {object} change
@@ -36,6 +38,8 @@ export async function changeVisibility(db, transaction, { target, content, chang
   const reference = db.doc(getTargetPath(target));
   if (target.targetType === REPORT_TARGET_TYPE.REPLY) {
     await changeReplyVisibility(db, transaction, { reference, content, changes });
+  } else if (target.targetType === REPORT_TARGET_TYPE.MESSAGE) {
+    await changeMessageVisibility(db, transaction, { reference, content, changes });
   } else {
     transaction.update(reference, buildHiddenFields(content.hiddenReasons, changes));
   }

@@ -21,7 +21,8 @@ import { VacancyContext } from './VacancyContext.js';
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 function hideSuspendedSender(message, { id, isSuspended }) {
-  return isSuspended && message.senderId === id ? { ...message, hidden: true } : message;
+  const isHidden = isSuspended && message.senderId === id;
+  return isHidden ? { ...message, hidden: true, invitePlace: '' } : message;
 }
 
 function ThreadStart({ thread: { items, hasOlder, olderPage }, conversation, participant }) {

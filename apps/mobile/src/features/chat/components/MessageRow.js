@@ -1,4 +1,4 @@
-import { MESSAGE_KIND } from '@podmoga/domain';
+import { INVITATION_STATUS, MESSAGE_KIND } from '@podmoga/domain';
 import { Column, Text } from '@podmoga/mobile/core/components/index.js';
 import { useFormat } from '@podmoga/mobile/core/format/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
@@ -10,7 +10,9 @@ import { HiddenMessage, MessageBubble } from './MessageBubble.js';
 import { MessageFooter } from './MessageFooter.js';
 
 function MessageContent({ message, conversation, participantName, isReadOnly, onOpenMenu }) {
-  if (message.hidden) return <HiddenMessage />;
+  // A hidden invitation has lost its place, but its parties must still be able to cancel it.
+  if (message.hidden && message.inviteStatus !== INVITATION_STATUS.ACCEPTED)
+    return <HiddenMessage />;
   if (message.kind === MESSAGE_KIND.TEXT) {
     return <MessageBubble message={message} onLongPress={onOpenMenu} />;
   }
@@ -20,7 +22,7 @@ function MessageContent({ message, conversation, participantName, isReadOnly, on
       conversation={conversation}
       participantName={participantName}
       isReadOnly={isReadOnly}
-      onLongPress={onOpenMenu}
+      onLongPress={message.hidden ? undefined : onOpenMenu}
     >
       <MessageFooter message={message} tone="secondary" />
     </InvitationCard>

@@ -17,7 +17,7 @@ const TONE_BY_STATUS = { [PENDING]: 'warning', [ACCEPTED]: 'success' };
  * An interview invitation in a thread. `children` is its last line.
  * @param {{invitation: import('@podmoga/domain').Message,
  *   conversation: import('@podmoga/domain').Conversation, participantName: string,
- *   isReadOnly: boolean, onLongPress: () => void, children?: import('react').ReactNode}} props
+ *   isReadOnly: boolean, onLongPress?: () => void, children?: import('react').ReactNode}} props
  * @returns {import('react').ReactNode}
  */
 export function InvitationCard({
@@ -41,7 +41,7 @@ export function InvitationCard({
     <Card style={styles.card} contentStyle={styles.content}>
       <Pressable
         role="article"
-        accessibilityActions={[{ name: 'longpress', label: t('chat:message.menu') }]}
+        accessibilityActions={onLongPress && [{ name: 'longpress', label: t('chat:message.menu') }]}
         onAccessibilityAction={onLongPress}
         onLongPress={onLongPress}
         style={styles.summary}
