@@ -1,38 +1,14 @@
-import { randomInt } from 'node:crypto';
+import { EMPLOYER_NAME, test, WORKER_NAME } from './fixtures/hiring.js';
 import {
   chooseThreadAction,
   getChatsTab,
   getMessage,
   openThread,
   sendMessage,
-  submitInvitation,
 } from './steps/chat.js';
-import { expect, test as base } from './support/index.js';
+import { expect } from './support/index.js';
 
-const EMPLOYER_NAME = 'Елена';
-const WORKER_NAME = 'Марина';
 const GREETING = 'Здравствуйте! Вы ещё ищете работу?';
-const PLACE = 'Кофейня у вокзала';
-
-const test = base.extend({
-  employer: async ({ factories }, provide) =>
-    provide(await factories.createEmployer({ displayName: EMPLOYER_NAME })),
-
-  async worker({ factories }, provide) {
-    const phone = `+7916${randomInt(1_000_000, 10_000_000)}`;
-    await provide(
-      await factories.createWorker({ displayName: WORKER_NAME, phone, showPhone: true }),
-    );
-  },
-
-  /** Opens the thread on a new device of `user`. */
-  openChat: ({ openApp, employer }, provide) =>
-    provide(async (user) => {
-      const page = await openApp({ user });
-      await openThread(page, user === employer ? WORKER_NAME : EMPLOYER_NAME);
-      return page;
-    }),
-});
 
 function getMark(page, text, name) {
   return getMessage(page, text).getByRole('img', { name, exact: true });
@@ -78,56 +54,6 @@ test.describe('in a conversation', () => {
     await openThread(employerPage, WORKER_NAME);
     await expect(getMessage(employerPage, text)).toHaveCount(1);
     await expect(getMessage(workerPage, text)).toHaveCount(1);
-  });
-
-  test('acceptance 8: an accepted invitation shows as accepted for both', async ({
-    openChat,
-    employer,
-    worker,
-    city,
-  }) => {
-    const employerPage = await openChat(employer);
-    const workerPage = await openChat(worker);
-
-    await chooseThreadAction(employerPage, 'Пригласить на собеседование');
-    await submitInvitation(employerPage, { city, place: PLACE });
-    await expect(getMessage(employerPage, PLACE)).toContainText('Ждёт ответа');
-    await expect(getMessage(workerPage, PLACE)).toContainText('18:30');
-    await workerPage.getByRole('button', { name: 'Принять' }).click();
-
-    await expect(getMessage(workerPage, PLACE)).toContainText('Принято');
-    await expect(getMessage(employerPage, PLACE)).toContainText('Принято');
-
-    await test.step('the worker gets the checklist and saves the interview', async () => {
-      await expect(workerPage.getByText('Перед первой встречей')).toBeVisible();
-      await workerPage.getByRole('button', { name: 'Добавить в календарь' }).click();
-      await expect
-        .poll(() => workerPage.evaluate(() => globalThis.podmogaPreview.calendarEvents))
-        .toMatchObject([{ title: `Собеседование: ${EMPLOYER_NAME}`, location: PLACE }]);
-    });
-
-    await test.step('the interview is listed under My items until it is cancelled', async () => {
-      await workerPage.getByRole('button', { name: 'Назад' }).click();
-      await workerPage.getByRole('tab', { name: 'Моё' }).click();
-      await expect(workerPage.getByText(PLACE)).toBeVisible();
-
-      await employerPage.getByRole('button', { name: 'Отменить встречу' }).click();
-      await employerPage
-        .getByRole('dialog')
-        .getByRole('button', { name: 'Отменить встречу' })
-        .click();
-      await expect(workerPage.getByText(PLACE)).toBeHidden();
-    });
-  });
-
-  test('a past time is refused at its field', async ({ openChat, employer, city, t }) => {
-    const page = await openChat(employer);
-
-    await chooseThreadAction(page, 'Пригласить на собеседование');
-    await submitInvitation(page, { city, dayOffset: 0, time: '00:00', place: PLACE });
-
-    await expect(page.getByText(t('errors:validation.time_in_past'))).toBeVisible();
-    await expect(page.getByRole('textbox', { name: 'Место' })).toHaveValue(PLACE);
   });
 
   test('unread counts and read marks follow a live chat', async ({
@@ -262,8 +188,8 @@ test('scrolling up a long thread reaches the vacancy and the cover message', asy
   openChat,
   employer,
   worker,
+  vacancy,
 }) => {
-  const vacancy = await factories.createVacancy(employer);
   await factories.createResponse(vacancy, worker, { message: 'Живу в соседнем доме' });
   await factories.createConversation(employer, worker, {
     vacancyId: vacancy.id,

@@ -1,4 +1,6 @@
-import { expect, getPushes, test } from './support/index.js';
+import { EMPLOYER_NAME, test } from './fixtures/hiring.js';
+import { getChatsTab, openThread, sendMessage } from './steps/chat.js';
+import { expect, getPushes } from './support/index.js';
 
 const PERMITTED = { permissions: { notifications: 'granted' } };
 
@@ -13,7 +15,7 @@ async function waitForToken(db, user) {
 }
 
 async function createChat(factories, workerFields) {
-  const employer = await factories.createEmployer({ displayName: 'Елена' });
+  const employer = await factories.createEmployer({ displayName: EMPLOYER_NAME });
   const worker = await factories.createWorker(workerFields);
   const messages = [{ text: 'Добрый день' }];
   return {
@@ -25,7 +27,7 @@ async function createChat(factories, workerFields) {
 function buildThreadPush({ worker, conversation }) {
   const params = { conversationId: conversation.id };
   const target = { userId: worker.id, role: 'worker', screen: 'ChatThread', params };
-  return { title: 'Елена', body: 'Добрый день', data: { target: JSON.stringify(target) } };
+  return { title: EMPLOYER_NAME, body: 'Добрый день', data: { target: JSON.stringify(target) } };
 }
 
 async function deliverPush(page, payload) {
@@ -47,7 +49,7 @@ test('a message arrives as a push whose tap opens the thread', async ({
   await factories.createMessage(conversation, { text: 'Ждём вас завтра' });
   const findPush = async () =>
     (await getPushes(token)).find(({ body }) => body === 'Ждём вас завтра');
-  await expect.poll(findPush).toMatchObject({ title: 'Елена' });
+  await expect.poll(findPush).toMatchObject({ title: EMPLOYER_NAME });
   await page.evaluate((push) => globalThis.podmogaPreview.openPush(push), await findPush());
 
   await expect(page.getByRole('textbox', { name: 'Сообщение' })).toBeVisible();
@@ -75,10 +77,10 @@ test('the open thread shows no banner', async ({ factories, openApp }) => {
   const chat = await createChat(factories);
   const push = buildThreadPush(chat);
   const page = await openApp({ user: chat.worker, ...PERMITTED });
-  await page.getByRole('tab', { name: /Чаты/ }).click();
+  await getChatsTab(page).click();
   expect(await deliverPush(page, push)).toHaveLength(1);
 
-  await page.getByRole('button', { name: /Елена/ }).click();
+  await openThread(page, EMPLOYER_NAME);
   await expect(page.getByRole('textbox', { name: 'Сообщение' })).toBeVisible();
 
   expect(await deliverPush(page, push)).toHaveLength(1);
@@ -87,17 +89,20 @@ test('the open thread shows no banner', async ({ factories, openApp }) => {
 test('the first message asks for the permission', async ({ db, factories, openApp }) => {
   const { worker } = await createChat(factories);
   const page = await openApp({ user: worker });
-  await page.getByRole('tab', { name: /Чаты/ }).click();
-  await page.getByRole('button', { name: /Елена/ }).click();
-  await page.getByRole('textbox', { name: 'Сообщение' }).fill('Здравствуйте');
+  await openThread(page, EMPLOYER_NAME);
+  await expect(page.getByRole('textbox', { name: 'Сообщение' })).toBeVisible();
   expect(await listTokens(db, worker)).toEqual([]);
 
-  await page.getByRole('button', { name: 'Отправить' }).click();
+  await sendMessage(page, 'Здравствуйте');
 
   await expect.poll(() => listTokens(db, worker)).toHaveLength(1);
 });
 
-test('signing out removes the token', async ({ db, factories, openApp }) => {
+test('signing out deletes the token and invalidates it on the device', async ({
+  db,
+  factories,
+  openApp,
+}) => {
   const user = await factories.createEmployer();
   const page = await openApp({ user, ...PERMITTED });
   await waitForToken(db, user);
@@ -107,6 +112,7 @@ test('signing out removes the token', async ({ db, factories, openApp }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Выйти' }).click();
 
   await expect.poll(() => listTokens(db, user)).toEqual([]);
+  await expect.poll(() => page.evaluate(() => globalThis.podmogaPreview.pushToken)).toBeNull();
 });
 
 test('a switch turns one kind of push off', async ({ db, factories, openApp }) => {

@@ -1,3 +1,4 @@
+import { test as base, WORKER_NAME } from './fixtures/hiring.js';
 import { publishProfile } from './steps/profile.js';
 import {
   chooseVacancyAction,
@@ -6,14 +7,24 @@ import {
   openVacancy,
   respondToVacancy,
 } from './steps/vacancies.js';
-import { expect, test as base } from './support/index.js';
+import { expect } from './support/index.js';
 
 const test = base.extend({
-  employer: async ({ factories }, provide) => provide(await factories.createEmployer()),
-  worker: async ({ factories }, provide) =>
-    provide(await factories.createWorker({ displayName: 'Марина' })),
-  vacancy: async ({ factories, employer }, provide) =>
-    provide(await factories.createVacancy(employer)),
+  /** Opens the My items tab on a new device of `user`. */
+  openItemsPage: ({ openApp }, provide) =>
+    provide(async (user) => {
+      const page = await openApp({ user });
+      await openMyItems(page);
+      return page;
+    }),
+
+  /** Opens the responses to `vacancy` on a new device of its employer. */
+  openResponsesPage: ({ openApp, employer }, provide) =>
+    provide(async () => {
+      const page = await openApp({ user: employer });
+      await openResponses(page);
+      return page;
+    }),
 });
 
 function getCard(page, title, status) {
@@ -60,18 +71,16 @@ test('keeps the cover message while the worker publishes a profile', async ({
 });
 
 test("a withdrawn response leaves the employer's list", async ({
-  employer,
   factories,
-  openApp,
+  openItemsPage,
+  openResponsesPage,
   vacancy,
   worker,
 }) => {
   await factories.createResponse(vacancy, worker);
-  const employerPage = await openApp({ user: employer });
-  await openResponses(employerPage);
-  await expect(getCard(employerPage, 'Марина', 'Новый')).toBeVisible();
-  const workerPage = await openApp({ user: worker });
-  await openMyItems(workerPage);
+  const employerPage = await openResponsesPage();
+  await expect(getCard(employerPage, WORKER_NAME, 'Новый')).toBeVisible();
+  const workerPage = await openItemsPage(worker);
 
   await workerPage.getByRole('button', { name: 'Отозвать отклик' }).click();
   await workerPage.getByRole('button', { name: 'Отозвать', exact: true }).click();
@@ -81,20 +90,18 @@ test("a withdrawn response leaves the employer's list", async ({
 });
 
 test('the worker sees a response viewed, shortlisted and declined live', async ({
-  employer,
   factories,
-  openApp,
+  openItemsPage,
+  openResponsesPage,
   vacancy,
   worker,
 }) => {
   await factories.createResponse(vacancy, worker);
-  const workerPage = await openApp({ user: worker });
-  await openMyItems(workerPage);
-  const page = await openApp({ user: employer });
-  await openResponses(page);
+  const workerPage = await openItemsPage(worker);
+  const page = await openResponsesPage();
   await expect(page.getByRole('radio', { name: 'Новые · 1' })).toBeVisible();
 
-  await getCard(page, 'Марина', 'Новый').click();
+  await getCard(page, WORKER_NAME, 'Новый').click();
   await expect(getCard(workerPage, vacancy.title, 'Просмотрен')).toBeVisible();
   await page.getByRole('button', { name: 'Назад' }).click();
   await expect(page.getByRole('radio', { name: 'Новые', exact: true })).toBeVisible();
@@ -111,9 +118,8 @@ test('the worker sees a response viewed, shortlisted and declined live', async (
 });
 
 test('loads the next page of responses on scroll', async ({
-  employer,
   factories,
-  openApp,
+  openResponsesPage,
   vacancy,
   worker,
 }) => {
@@ -122,12 +128,11 @@ test('loads the next page of responses on scroll', async ({
     Array.from({ length: 20 }, () => factories.createWorker()),
   );
   await Promise.all(laterWorkers.map((applicant) => factories.createResponse(vacancy, applicant)));
-  const page = await openApp({ user: employer });
-  await openResponses(page);
+  const page = await openResponsesPage();
 
   await expect(async () => {
     await page.getByRole('button', { name: 'Написать' }).last().scrollIntoViewIfNeeded();
-    await expect(getCard(page, 'Марина', 'Новый')).toBeVisible({ timeout: 500 });
+    await expect(getCard(page, WORKER_NAME, 'Новый')).toBeVisible({ timeout: 500 });
   }).toPass();
 });
 
@@ -135,24 +140,22 @@ test('hiring tells the other applicants and asks the worker to update availabili
   db,
   employer,
   factories,
-  openApp,
+  openItemsPage,
   vacancy,
   worker,
 }) => {
   const otherWorker = await factories.createWorker({ displayName: 'Галина' });
   await factories.createResponse(vacancy, worker);
   await factories.createResponse(vacancy, otherWorker);
-  const page = await openApp({ user: employer });
-  await openMyItems(page);
+  const page = await openItemsPage(employer);
   await expect(page.getByRole('button', { name: '2 отклика · 2 новых' })).toBeVisible();
 
   await chooseVacancyAction(page, 'Закрыть вакансию');
-  await page.getByRole('radio', { name: 'Марина' }).click();
+  await page.getByRole('radio', { name: WORKER_NAME }).click();
   await page.getByRole('button', { name: 'Закрыть вакансию' }).click();
 
   await expect(getCard(page, vacancy.title, 'Помощник найден')).toBeVisible();
-  const workerPage = await openApp({ user: worker });
-  await openMyItems(workerPage);
+  const workerPage = await openItemsPage(worker);
   await expect(getCard(workerPage, vacancy.title, 'Вас выбрали')).toBeVisible();
   await expect(workerPage.getByRole('button', { name: 'Обновить занятость' })).toBeVisible();
   const notifications = db.collection(`users/${otherWorker.id}/notifications`);
