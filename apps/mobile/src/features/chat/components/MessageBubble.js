@@ -52,7 +52,7 @@ export function HiddenMessage() {
   const styles = useStyles();
   return (
     <Row style={[styles.bubble, styles.hidden]}>
-      <Icon name="eye-off-outline" size={16} tone="secondary" />
+      <Icon inline name="eye-off-outline" size={16} tone="secondary" />
       <Text variant="secondary" tone="secondary">
         {t('message.hidden')}
       </Text>

@@ -36,7 +36,7 @@ export function MessageFooter({ message: { deliveryStatus, sentAt }, tone }) {
       </Text>
       {deliveryStatus && (
         <View accessible role="img" aria-label={t(`delivery.${deliveryStatus}`)}>
-          <Icon name={ICON_BY_STATUS[deliveryStatus]} size={16} tone={tone} />
+          <Icon inline name={ICON_BY_STATUS[deliveryStatus]} size={16} tone={tone} />
         </View>
       )}
     </Row>

@@ -17,7 +17,7 @@ export function ThreadSkeleton() {
   const { t } = useTranslation('chat');
   const { radius } = useTheme();
   return (
-    <Column role="progressbar" aria-label={t('thread.loading')} gap="sm">
+    <Column accessible role="progressbar" aria-label={t('thread.loading')} gap="sm">
       {BUBBLES.map(({ width, height, justify }) => (
         <Row key={width} justify={justify}>
           <Skeleton width={width} height={height} radius={radius.lg} />

@@ -6,8 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ParticipantName } from './ParticipantName.js';
 
-const MAX_FONT_SCALE = 1.4;
-
 /** An employer has no profile, so a worker's header leads to the vacancy. */
 function getDestination({ workerId, vacancyId }, participant) {
   if (participant.isDeleted || participant.isSuspended) return null;
@@ -33,13 +31,8 @@ export function ThreadTitle({ conversation, participant }) {
     <Container style={styles.title} {...pressProps}>
       <Avatar round size={40} {...participant.avatar} />
       <Column flex gap="none">
-        <ParticipantName participant={participant} bold maxFontSizeMultiplier={MAX_FONT_SCALE} />
-        <Text
-          variant="secondary"
-          tone="secondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <ParticipantName participant={participant} bold />
+        <Text variant="secondary" tone="secondary" numberOfLines={1}>
           {conversation.vacancyTitle || t(`common:role.${participant.role}`)}
         </Text>
       </Column>

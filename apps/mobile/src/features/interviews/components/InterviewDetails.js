@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 function DetailLine({ icon, text }) {
   return (
     <Row gap="xs" align="flex-start">
-      <Icon name={icon} size={18} tone="secondary" />
+      <Icon inline name={icon} size={18} tone="secondary" />
       <Text variant="secondary" tone="secondary">
         {text}
       </Text>

@@ -21,7 +21,7 @@ export function MeetingChecklist({ role }) {
       <Text variant="label">{t('checklist.title')}</Text>
       {ITEMS_BY_ROLE[role].map((item) => (
         <Row key={item} align="flex-start">
-          <Icon name="checkmark-circle-outline" size={18} tone="success" />
+          <Icon inline name="checkmark-circle-outline" size={18} tone="success" />
           <Text variant="secondary">{t(`checklist.${item}`)}</Text>
         </Row>
       ))}
