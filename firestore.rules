@@ -384,8 +384,13 @@ service cloud.firestore {
             };
         }
 
+        // Rules cannot count writes: publishMessageChange counts them and sets this field.
+        function isSenderPaused() {
+          return getUser(request.auth.uid).get('messagesPausedUntil', request.time) > request.time;
+        }
+
         allow read: if isParticipant();
-        allow create: if isParticipant() && isContactAllowed(getConversation())
+        allow create: if isParticipant() && !isSenderPaused() && isContactAllowed(getConversation())
           && isNewTextMessage(request.resource.data);
       }
     }

@@ -1,4 +1,4 @@
-import { LIMITS } from '@podmoga/domain';
+import { LIMITS, MINUTE_MS } from '@podmoga/domain';
 import { doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { isAllowed, setUpRulesEnvironment } from './support/environment.js';
 
@@ -69,6 +69,16 @@ describe('sending a message', () => {
   ])('is denied when %s', async (_description, fieldsByPath) => {
     await patchDocuments(fieldsByPath);
     expect(await canSend('worker')).toBe(false);
+  });
+
+  it.each([
+    ['denied during the pause of the sender', 'worker', MINUTE_MS, false],
+    ['allowed after the pause of the sender', 'worker', -MINUTE_MS, true],
+    ['allowed during the pause of the recipient', 'employer', MINUTE_MS, true],
+  ])('is %s', async (_description, userId, remainingMs, expectedResult) => {
+    const messagesPausedUntil = new Date(Date.now() + remainingMs);
+    await patchDocuments({ [`users/${userId}`]: { messagesPausedUntil } });
+    expect(await canSend('worker')).toBe(expectedResult);
   });
 
   it('is denied when the recipient is deleted', async () => {

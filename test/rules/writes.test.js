@@ -78,6 +78,7 @@ describe('a field that only the server writes', () => {
     ['users/worker', { roles: ['worker', 'moderator'] }],
     ['users/worker', { roles: ['worker', 'employer'] }],
     ['users/worker', { blocked: true }],
+    ['users/worker', { messagesPausedUntil: new Date(0) }],
     ['users/worker', { deleting: true }],
     ['users/worker', { phone: '+79161234567' }],
     ['users/worker', { email: 'user@example.com' }],

@@ -38,7 +38,7 @@ const DEFINITIONS = {
  * @property {{now: () => number}} clock Epoch milliseconds.
  * @property {{send: (mail: {to: string, subject: string, text: string}) => Promise<void>}} emailSender
  * @property {{send: (sms: {to: string, text: string}) => Promise<void>}} smsSender
- * @property {{send: (token: string, payload: object) => Promise<{delivered: boolean, tokenRejected?: boolean}>}} pushGateway
+ * @property {{send: (token: string, payload: object, device: {platform: 'ios' | 'android', channelId: string}) => Promise<{delivered: boolean, tokenRejected?: boolean}>}} pushGateway
  * @property {{region: string, codeSecret: string}} settings
  */
 

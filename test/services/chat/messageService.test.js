@@ -1,4 +1,4 @@
-import { ERROR_CODE } from '@podmoga/domain';
+import { ERROR_CODE, MINUTE_MS } from '@podmoga/domain';
 import {
   appendOlderPage,
   getOldestMessageId,
@@ -63,6 +63,16 @@ describe('sendTextMessage', () => {
     await blockEmployer();
 
     await expect(sendMessage()).rejects.toMatchObject({ code: ERROR_CODE.USER_UNAVAILABLE });
+  });
+
+  test('fails with retryAt while the sender is paused', async () => {
+    const retryAt = Date.now() + MINUTE_MS;
+    await db.doc(`users/${employer.id}`).update({ messagesPausedUntil: new Date(retryAt) });
+
+    await expect(sendMessage()).rejects.toMatchObject({
+      code: ERROR_CODE.RATE_LIMITED,
+      params: { retryAt },
+    });
   });
 
   test("does not send another account's message", async () => {

@@ -1,5 +1,13 @@
 import { object } from 'yup';
-import { DAY_MS, HOUR_MS, LIMITS, ROLE, createIdSchema, createTextSchema } from '../core/index.js';
+import {
+  DAY_MS,
+  HOUR_MS,
+  LIMITS,
+  MINUTE_MS,
+  ROLE,
+  createIdSchema,
+  createTextSchema,
+} from '../core/index.js';
 
 /**
  * @typedef {object} Conversation
@@ -25,7 +33,7 @@ import { DAY_MS, HOUR_MS, LIMITS, ROLE, createIdSchema, createTextSchema } from 
  * @property {string} clientId
  * @property {string} senderId
  * @property {string} kind A `MESSAGE_KIND` value.
- * @property {string} text
+ * @property {string} text Empty for an invitation and while the message is hidden.
  * @property {number} sentAt
  * @property {number | null} readAt
  * @property {boolean} hidden
@@ -37,6 +45,9 @@ import { DAY_MS, HOUR_MS, LIMITS, ROLE, createIdSchema, createTextSchema } from 
 
 /** New conversations of one employer. */
 export const CONVERSATION_RATE_LIMIT = { limit: 10, windowMs: HOUR_MS };
+
+/** Messages of one sender in all conversations. Reaching it pauses sending for `windowMs`. */
+export const MESSAGE_RATE_LIMIT = { limit: 150, windowMs: 10 * MINUTE_MS };
 
 /** Different people whose phone number one user can request. */
 export const PHONE_LOOKUP_RATE_LIMIT = { limit: 50, windowMs: DAY_MS };

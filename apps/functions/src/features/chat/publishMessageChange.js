@@ -9,6 +9,7 @@ import { defineTrigger } from '@podmoga/functions/core/definitions.js';
 import { hasChangedFields, readDocument } from '@podmoga/functions/core/documents.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { buildThreadTarget, getMessageCollection } from './conversationDocuments.js';
+import { enforceMessageRateLimit } from './enforceMessageRateLimit.js';
 import { refreshConversationSummary } from './refreshConversationSummary.js';
 
 /** `readAt` is absent because `markConversationRead` refreshes once for all of its messages. */
@@ -30,12 +31,18 @@ async function notifyRecipient(context, conversation, messageId) {
   });
 }
 
-/** Brings a new or changed message to the inbox, and notifies the recipient of a new one. */
+/**
+ * Brings a new or changed message to the inbox. A new one also counts towards its sender's rate
+ * limit and notifies the recipient.
+ */
 export const publishMessageChange = defineTrigger({
   document: `${COLLECTION.CONVERSATIONS}/{conversationId}/${COLLECTION.MESSAGES}/{messageId}`,
   async handler(context, { params, before, after }) {
     if (!hasChangedFields(before, after, SUMMARY_SOURCE_FIELDS)) return;
-    const conversation = await refreshConversationSummary(context, params.conversationId);
+    const [conversation] = await Promise.all([
+      refreshConversationSummary(context, params.conversationId),
+      after && !before && enforceMessageRateLimit(context, after),
+    ]);
     if (conversation && !before) await notifyRecipient(context, conversation, params.messageId);
   },
 });

@@ -3,6 +3,7 @@ import { createStyles, useTheme } from '@podmoga/mobile/core/theme/index.js';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { useMessageDraft } from '../hooks/useMessageDraft.js';
+import { RateLimitNotice } from './RateLimitNotice.js';
 
 /**
  * The growing message field with its send button.
@@ -21,11 +22,11 @@ export function MessageComposer({ conversationId, onSend }) {
   }
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
+      <RateLimitNotice />
       <Row align="flex-end">
         <TextInput
           multiline
-          rows={text ? undefined : 1}
           aria-label={t('composer.label')}
           placeholder={t('composer.label')}
           placeholderTextColor={colors.textSecondary}
@@ -68,7 +69,6 @@ const useStyles = createStyles(({ colors, spacing, radius, sizes, typography }) 
     backgroundColor: colors.input,
     color: colors.text,
     fontSize: typography.body.fontSize,
-    outlineColor: colors.primary,
   },
   invalid: { borderColor: colors.error },
 }));

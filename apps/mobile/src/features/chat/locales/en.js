@@ -25,6 +25,8 @@ export const en = {
   context: { vacancy: 'Vacancy', response: 'Response', ownResponse: 'Your response' },
   composer: {
     label: 'Message',
+    rateLimited:
+      'The limit is {{limit}} messages in {{minutes}} minutes. New ones will be sent at {{time}}.',
     tooLong_one: 'Shorten the message by {{count}} character',
     tooLong_other: 'Shorten the message by {{count}} characters',
   },

@@ -27,6 +27,7 @@ export const ru = {
   context: { vacancy: 'Вакансия', response: 'Отклик', ownResponse: 'Ваш отклик' },
   composer: {
     label: 'Сообщение',
+    rateLimited: 'Лимит — {{limit}} сообщений за {{minutes}} минут. Новые отправим в {{time}}.',
     tooLong_one: 'Сократите сообщение на {{count}} символ',
     tooLong_few: 'Сократите сообщение на {{count}} символа',
     tooLong_many: 'Сократите сообщение на {{count}} символов',

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@podmoga/domain';
 import { renderScreen } from '@podmoga/mobile/testing/index.js';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -80,6 +81,13 @@ test('an overlong message is kept and cannot be sent', async () => {
   expect(screen.getByRole('button', { name: 'Отправить' })).toBeDisabled();
 });
 
+test('a rate-limited sender is told when sending resumes', async () => {
+  const messagesPausedUntil = new Date(2100, 0, 1, 18, 42).getTime();
+  await renderChat(ChatThreadScreen, { user: { messagesPausedUntil } });
+
+  expect(screen.getByText(/150 сообщений за 10 минут.* в 18:42/)).toBeOnTheScreen();
+});
+
 test('messages are marked read only in the foreground', async () => {
   const markConversationRead = jest.fn();
   focusManager.setFocused(false);
@@ -139,6 +147,18 @@ test('an invitation whose time has passed offers no answer', async () => {
 
   expect(screen.getByText('Без ответа')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Отменить встречу' })).toBeNull();
+});
+
+test('an accepted invitation can be cancelled after moderation hides it', async () => {
+  const invitation = {
+    kind: 'invitation',
+    inviteAt: Date.now() + DAY_MS,
+    inviteStatus: 'accepted',
+  };
+  const message = { ...invitation, hidden: true, invitePlace: '', inviteCityId: 'moscow' };
+  await renderChat(ChatThreadScreen, { message });
+
+  expect(screen.getByRole('button', { name: 'Отменить встречу' })).toBeOnTheScreen();
 });
 
 test('a thread opens with an empty field when its stored draft is corrupt', async () => {

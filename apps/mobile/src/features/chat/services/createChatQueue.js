@@ -22,8 +22,10 @@ const MAX_RETRY_DELAY_MS = 30_000;
 /** Sent entries stay in memory, so that a thread can show them until its listener catches up. */
 const SENT_ENTRY_LIMIT = 50;
 
+const TEMPORARY_REFUSAL_CODES = [ERROR_CODE.UNAUTHENTICATED, ERROR_CODE.RATE_LIMITED];
+
 function canSendLater(error) {
-  return isRetryableError(error) || error.code === ERROR_CODE.UNAUTHENTICATED;
+  return isRetryableError(error) || TEMPORARY_REFUSAL_CODES.includes(error.code);
 }
 
 function normalizeEntries(entries) {
@@ -106,11 +108,12 @@ export function createChatQueue({ userId, storage, sendMessage, createId }) {
     retryTimer = null;
   }
 
-  function scheduleRetry() {
+  function scheduleRetry(retryAt = 0) {
+    const delayMs = Math.max(retryDelayMs, retryAt - Date.now());
     retryTimer = setTimeout(() => {
       cancelRetry();
       sendPendingEntries();
-    }, retryDelayMs);
+    }, delayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 
@@ -124,9 +127,9 @@ export function createChatQueue({ userId, storage, sendMessage, createId }) {
         await runUpdate(() => saveEntry(settledEntry));
         retryDelayMs = INITIAL_RETRY_DELAY_MS;
       }
-    } catch {
-      // The network or the storage failed. The entry is still pending, and resending it is safe.
-      if (!isPaused) scheduleRetry();
+    } catch (error) {
+      // The request or the storage failed. The entry is still pending, and resending it is safe.
+      if (!isPaused) scheduleRetry(error.params?.retryAt);
     } finally {
       isSending = false;
     }

@@ -65,6 +65,19 @@ test('a retryable failure holds later messages and doubles the delay', async () 
   expect(getAttemptedTexts()).toEqual(['a', 'a', 'a', 'b']);
 });
 
+test('a rate limit keeps the messages pending and sends them at retryAt', async () => {
+  const params = { retryAt: Date.now() + 600_000 };
+  sendMessage.mockRejectedValueOnce(new DomainError(ERROR_CODE.RATE_LIMITED, params));
+  const queue = createQueue();
+  await enqueueTexts(queue, ['a', 'b']);
+  await resumeQueue(queue);
+
+  await jest.advanceTimersByTimeAsync(599_999);
+  expect(describeEntries(queue)).toEqual(['a pending', 'b pending']);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(describeEntries(queue)).toEqual(['a sent', 'b sent']);
+});
+
 describe('after a permanent failure', () => {
   let queue;
   let failedId;

@@ -1,4 +1,4 @@
-import { COLLECTION, DomainError, ERROR_CODE, MESSAGE_KIND } from '@podmoga/domain';
+import { COLLECTION, DomainError, ERROR_CODE, MESSAGE_KIND, MINUTE_MS } from '@podmoga/domain';
 import {
   awaitWrite,
   readDocument,
@@ -25,6 +25,9 @@ import {
 export const MESSAGE_PAGE_SIZE = 25;
 
 const UPCOMING_INVITATION_LIMIT = 10;
+
+/** The rules end a pause by the server's clock, which the device's clock may be ahead of. */
+const CLOCK_SKEW_TOLERANCE_MS = 5 * MINUTE_MS;
 
 function getMessageCollection({ firestore }, conversationId) {
   return collection(firestore, COLLECTION.CONVERSATIONS, conversationId, COLLECTION.MESSAGES);
@@ -87,8 +90,18 @@ export async function readOlderMessages(firebase, { conversationId, beforeId }) 
   return toHistory(items);
 }
 
+/** The rules name no cause, so the sender's account tells a rate limit from a block. */
+async function readRefusalError({ firestore }, senderId) {
+  const sender = await readDocument(doc(firestore, COLLECTION.USERS, senderId));
+  const retryAt = sender?.messagesPausedUntil ?? 0;
+  return retryAt + CLOCK_SKEW_TOLERANCE_MS > Date.now()
+    ? new DomainError(ERROR_CODE.RATE_LIMITED, { retryAt })
+    : new DomainError(ERROR_CODE.USER_UNAVAILABLE);
+}
+
 /**
  * Writes a text message under its `clientId`. Repeating the call never creates a second message.
+ * A refusal is `RATE_LIMITED` with `retryAt`, or else `USER_UNAVAILABLE`.
  * @param {FirebaseClient} firebase
  * @param {{conversationId: string, clientId: string, senderId: string, text: string}} message
  * @returns {Promise<void>}
@@ -115,6 +128,6 @@ export async function sendTextMessage(firebase, { conversationId, clientId, send
     if (error.code !== ERROR_CODE.FORBIDDEN) throw error;
     // The rules allow creation only, so they also refuse a resend after a lost acknowledgement.
     const storedMessage = await readDocument(reference);
-    if (storedMessage?.senderId !== senderId) throw new DomainError(ERROR_CODE.USER_UNAVAILABLE);
+    if (storedMessage?.senderId !== senderId) throw await readRefusalError(firebase, senderId);
   }
 }
