@@ -170,8 +170,13 @@ service cloud.firestore {
         && isValidUser(request.resource.data);
 
       match /addresses/{addressId} {
+        function isOwnListingAddress() {
+          return addressId == 'profile'
+            || get(/databases/$(database)/documents/vacancies/$(addressId)).data.employerId == userId;
+        }
+
         allow read, delete: if isOwner(userId);
-        allow create, update: if isOwner(userId)
+        allow create, update: if isOwner(userId) && isOwnListingAddress()
           && hasExactKeys(request.resource.data, ['text'])
           && isText(request.resource.data.text, 200);
       }
@@ -295,15 +300,6 @@ service cloud.firestore {
           'budgetUnit', 'startDate', 'urgent']);
       }
 
-      function getInitialServerFields() {
-        return {
-          'employerId': request.auth.uid, 'employerName': '', 'status': 'draft',
-          'closeReason': null, 'publishedAt': null, 'firstPublishedAt': null, 'expiresAt': null,
-          'verified': false, 'hidden': false, 'hiddenReasons': [],
-          'expiryNotified': false, 'responseCount': 0, 'newResponseCount': 0
-        };
-      }
-
       function isValidVacancy(data) {
         return isValidListing(data)
           && isText(data.title, 100)
@@ -333,12 +329,6 @@ service cloud.firestore {
         || isVisibleVacancy() || (!resource.data.hidden && hasResponded()));
       allow list: if isSignedIn() && isBoundedQuery()
         && (resource.data.employerId == request.auth.uid || isVisibleVacancy());
-      // An underscore in vacancyId would make the id of a response ambiguous.
-      allow create: if hasRole('employer') && vacancyId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,63}')
-        && !exists(/databases/$(database)/documents/deletedVacancies/$(vacancyId))
-        && request.resource.data.diff(getInitialServerFields()).affectedKeys()
-          == getVacancyKeys().toSet()
-        && isValidVacancy(request.resource.data);
       allow update: if isOwner(resource.data.employerId)
         && changesOnly(getVacancyKeys())
         && isValidVacancy(request.resource.data)

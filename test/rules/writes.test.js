@@ -131,3 +131,14 @@ describe('deleting a document', () => {
     },
   );
 });
+
+describe('creating the address of a vacancy', () => {
+  it.each([
+    ['employer', 'draft', true],
+    ['outsider', 'draft', false],
+    ['employer', 'missing', false],
+  ])('by the %s for the %s vacancy is allowed: %s', async (caller, vacancyId, expectedResult) => {
+    const reference = doc(getDb(caller), `users/${caller}/addresses/${vacancyId}`);
+    expect(await isAllowed(setDoc(reference, { text: 'Арбат, 2' }))).toBe(expectedResult);
+  });
+});
