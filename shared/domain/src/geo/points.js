@@ -3,6 +3,18 @@ import { distanceBetween, geohashForLocation } from 'geofire-common';
 /** @typedef {{lat: number, lng: number}} Point */
 
 const GEOHASH_PRECISION = 9;
+const PIN_STEPS_PER_DEGREE = 1000;
+
+/** The spacing of the grid that pins are rounded to. */
+export const PIN_STEP_DEGREES = 1 / PIN_STEPS_PER_DEGREE;
+
+/**
+ * @param {number} degrees
+ * @returns {number} The nearest line of the grid of pins.
+ */
+export function roundDegrees(degrees) {
+  return Math.round(degrees * PIN_STEPS_PER_DEGREE) / PIN_STEPS_PER_DEGREE;
+}
 
 /**
  * Rounds to 3 decimals (about 100 m). Exact coordinates are never stored or sent.
@@ -10,7 +22,7 @@ const GEOHASH_PRECISION = 9;
  * @returns {Point}
  */
 export function roundPoint({ lat, lng }) {
-  return { lat: Math.round(lat * 1000) / 1000, lng: Math.round(lng * 1000) / 1000 };
+  return { lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }
 
 /**

@@ -9,6 +9,9 @@ import { LISTING_MODEL } from './listingTypes.js';
  * @property {number | null} distanceKm `null` for a listing without a pin.
  */
 
+/** Row by row from the south-west, and by id at one pin. */
+export const PIN_ORDER = ['lat', 'lng', 'id'].map((field) => [field, 'asc']);
+
 const compareValues = (first, second) => Number(first > second) - Number(first < second);
 
 /**
@@ -21,9 +24,7 @@ const compareValues = (first, second) => Number(first > second) - Number(first <
 export function getListingOrder({ listingType, sort }, { hasPin }) {
   const ratingFields = sort === SEARCH_SORT.RATING ? ['ratingAvg', 'ratingCount'] : [];
   const sortFields = [...ratingFields, LISTING_MODEL[listingType].freshnessField];
-  const tieBreakers = hasPin
-    ? ['lat', 'lng', 'id'].map((field) => [field, 'asc'])
-    : [['id', 'desc']];
+  const tieBreakers = hasPin ? PIN_ORDER : [['id', 'desc']];
   return [...sortFields.map((field) => [field, 'desc']), ...tieBreakers];
 }
 

@@ -1,20 +1,15 @@
-import { calculateAreaKm2, WORLD_CELL } from '../../geo/cells.js';
+import { calculateBoundingBox, calculateBoxAreaKm2 } from '../../geo/boxes.js';
 import { compareResultDistances } from '../ordering.js';
-import { buildRangeQuery } from './listingQueries.js';
-import {
-  getRangeRemainder,
-  precedesRange,
-  sortRanges,
-  splitRangesAtCircle,
-} from './unreadRanges.js';
+import { buildBoxQuery, getSearchBox } from './listingQueries.js';
+import { addDistance, getBoxRemainder, joinBoxes, precedesBox, splitBoxes } from './unreadBoxes.js';
 
 /** @typedef {import('../ordering.js').SearchResult} SearchResult */
 
 /**
- * Reads geohash ranges outwards from the origin. A match is final once no unread range is nearer.
+ * Reads boxes outwards from the origin. A match is final once no unread box is nearer.
  * @typedef {object} DistanceScan
  * @property {'distance'} kind
- * @property {import('./unreadRanges.js').UnreadRange[]} unreadRanges Nearest first.
+ * @property {import('./unreadBoxes.js').UnreadBox[]} unreadBoxes Nearest first.
  * @property {SearchResult[]} candidates Matches that are not final yet, nearest first.
  * @property {number} density Listings per square kilometre in the last round.
  */
@@ -27,18 +22,24 @@ const AREA_MARGIN = 1.3;
 const LIMIT_MARGIN = 2.5;
 const MIN_LIMIT = 6;
 /** An empty area counts as this many listings, which bounds the growth of the next circle. */
-const EMPTY_AREA_LISTING_COUNT = 0.5;
+const EMPTY_AREA_LISTING_COUNT = 0.2;
+/** About one pin of the grid. A round that stays within a pin covers no area. */
+const MIN_AREA_KM2 = 0.01;
 const MIN_RING_WIDTH_KM = 0.03;
-/** Beyond this radius a whole-city search queries every unread range at once. */
+/** Beyond this radius a whole-city search queries every unread box at once. */
 const CITY_RADIUS_KM = 40;
+const CITY_AREA_KM2 = Math.PI * CITY_RADIUS_KM ** 2;
 
 const sumValues = (values) => values.reduce((total, value) => total + value, 0);
-const countKeys = (ranges) => sumValues(ranges.map(({ start, end }) => end - start));
+const sumAreasKm2 = (boxes) => sumValues(boxes.map(calculateBoxAreaKm2));
 
-/** @returns {DistanceScan} */
-export function createDistanceScan() {
-  const unreadRanges = [{ start: WORLD_CELL.start, end: WORLD_CELL.end, distanceKm: 0 }];
-  return { kind: 'distance', unreadRanges, candidates: [], density: INITIAL_DENSITY };
+/**
+ * @param {import('../criteria.js').SearchCriteria} criteria
+ * @returns {DistanceScan}
+ */
+export function createDistanceScan(criteria) {
+  const unreadBoxes = [addDistance(getSearchBox(criteria), criteria.origin)];
+  return { kind: 'distance', unreadBoxes, candidates: [], density: INITIAL_DENSITY };
 }
 
 /**
@@ -46,7 +47,7 @@ export function createDistanceScan() {
  * @returns {number} Every listing nearer than this has been read.
  */
 export function getSearchedRadiusKm(scan) {
-  return Math.max(0, scan.unreadRanges[0].distanceKm);
+  return Math.max(0, scan.unreadBoxes[0].distanceKm);
 }
 
 /** The radius that is expected, or known from the candidates, to hold the missing results. */
@@ -62,38 +63,37 @@ function chooseRadiusKm(scan, { criteria, missingCount, expectedListingCount, re
   return Math.max(radiusKm, searchedKm + MIN_RING_WIDTH_KM);
 }
 
-/** Shares a round's reads among its ranges: half by area, and half equally for dense spots. */
-function assignLimits(ranges, { expectedListingCount, readBudget }) {
+/** Shares a round's reads among its boxes: half by area, and half equally for dense spots. */
+function assignLimits(boxes, { expectedListingCount, readBudget }) {
   const sharedCount = Math.min(
     expectedListingCount * LIMIT_MARGIN,
-    readBudget - ranges.length * MIN_LIMIT,
+    readBudget - boxes.length * MIN_LIMIT,
   );
-  const keyCount = countKeys(ranges);
-  return ranges.map((range) => {
-    const share = (countKeys([range]) / keyCount + 1 / ranges.length) / 2;
-    return { ...range, limit: MIN_LIMIT + Math.floor(sharedCount * share) };
+  const areaKm2 = sumAreasKm2(boxes);
+  return boxes.map((box) => {
+    const share = (calculateBoxAreaKm2(box) / areaKm2 + 1 / boxes.length) / 2;
+    return { box, limit: MIN_LIMIT + Math.floor(sharedCount * share) };
   });
 }
 
-async function readRange(range, { criteria, runQuery }) {
-  const { listings, matches } = await runQuery(buildRangeQuery(criteria, range));
-  const remainder =
-    listings.length < range.limit ? [] : getRangeRemainder(range, listings, criteria.origin);
-  const keyCount = countKeys([range]) - countKeys(remainder);
-  return { matches, remainder, keyCount, listingCount: listings.length };
+async function readBox({ box, limit }, { criteria, runQuery }) {
+  const { listings, matches } = await runQuery(buildBoxQuery(criteria, box, limit));
+  const remainder = listings.length < limit ? [] : getBoxRemainder(box, listings, criteria.origin);
+  const areaKm2 = calculateBoxAreaKm2(box) - sumAreasKm2(remainder);
+  return { matches, remainder, areaKm2, listingCount: listings.length };
 }
 
-function estimateDensity(batches, origin) {
+function estimateDensity(batches) {
   const listingCount = sumValues(batches.map((batch) => batch.listingCount));
-  const keyCount = sumValues(batches.map((batch) => batch.keyCount));
-  const areaKm2 = calculateAreaKm2(Math.max(1, keyCount), origin.lat);
+  const areaKm2 = sumValues(batches.map((batch) => batch.areaKm2));
   return (
-    (listingCount + EMPTY_AREA_LISTING_COUNT) / Math.min(areaKm2, Math.PI * CITY_RADIUS_KM ** 2)
+    (listingCount + EMPTY_AREA_LISTING_COUNT) /
+    Math.min(Math.max(areaKm2, MIN_AREA_KM2), CITY_AREA_KM2)
   );
 }
 
 /**
- * Makes one round trip of parallel range queries.
+ * Makes one round trip of parallel box queries.
  * @param {DistanceScan} scan
  * @param {import('./readSearchPage.js').Round} round
  * @returns {Promise<{scan: DistanceScan | null, results: SearchResult[]}>} `scan` is `null` at the end.
@@ -101,28 +101,29 @@ function estimateDensity(batches, origin) {
 export async function advanceDistanceScan(scan, round) {
   const { origin, radiusKm: maxRadiusKm } = round.criteria;
   const radiusKm = chooseRadiusKm(scan, round);
-  const ranges = splitRangesAtCircle(scan.unreadRanges, origin, radiusKm);
-  const selectedRanges = ranges
+  const boxes = splitBoxes(scan.unreadBoxes, calculateBoundingBox(origin, radiusKm), origin);
+  const nearBoxes = boxes
     .filter(({ distanceKm }) => distanceKm <= radiusKm)
     .slice(0, Math.floor(round.readBudget / MIN_LIMIT));
   const batches = await Promise.all(
-    assignLimits(selectedRanges, round).map((range) => readRange(range, round)),
+    assignLimits(joinBoxes(nearBoxes), round).map((request) => readBox(request, round)),
   );
 
-  const unreadRanges = sortRanges([
-    ...ranges.slice(selectedRanges.length),
+  const unreadBoxes = joinBoxes([
+    ...boxes.slice(nearBoxes.length),
     ...batches.flatMap((batch) => batch.remainder),
   ]).filter(({ distanceKm }) => distanceKm <= (maxRadiusKm ?? Infinity));
   const matches = [...scan.candidates, ...batches.flatMap((batch) => batch.matches)];
   matches.sort(compareResultDistances);
-  if (unreadRanges.length === 0) return { scan: null, results: matches };
+  if (unreadBoxes.length === 0) return { scan: null, results: matches };
 
-  const results = matches.filter((match) =>
-    unreadRanges.every((range) => precedesRange(match, range)),
-  );
+  const density = estimateDensity(batches);
+  const isEmptySoFar =
+    round.checkedCount === 0 && batches.every((batch) => batch.listingCount === 0);
+  // One query reads an empty centre again at no cost, while the ring around it would take four.
+  if (isEmptySoFar) return { scan: { ...scan, density }, results: [] };
+
+  const results = matches.filter((match) => unreadBoxes.every((box) => precedesBox(match, box)));
   const candidates = matches.slice(results.length);
-  return {
-    scan: { ...scan, unreadRanges, candidates, density: estimateDensity(batches, origin) },
-    results,
-  };
+  return { scan: { ...scan, unreadBoxes, candidates, density }, results };
 }

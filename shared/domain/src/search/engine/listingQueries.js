@@ -1,12 +1,8 @@
-import {
-  calculateBoundingBox,
-  findGeohashPrefixes,
-  formatGeohash,
-  WORLD_CELL,
-} from '../../geo/cells.js';
+import { calculateBoundingBox, WORLD_BOX } from '../../geo/boxes.js';
+import { findBoxPrefixes } from '../../geo/cells.js';
 import { SEARCH_SORT } from '../criteria.js';
 import { LISTING_MODEL } from '../listingTypes.js';
-import { getListingOrder } from '../ordering.js';
+import { getListingOrder, PIN_ORDER } from '../ordering.js';
 
 /** @typedef {import('../criteria.js').SearchCriteria} SearchCriteria */
 
@@ -36,47 +32,45 @@ function buildEqualityConditions({ listingType, cityId, radiusKm, category, veri
   ].filter(Boolean);
 }
 
-function buildBoxConditions({ south, north, west, east }) {
-  return [
-    ['lat', '>=', south],
-    ['lat', '<=', north],
-    ['lng', '>=', west],
-    ['lng', '<=', east],
-  ];
+function buildPrefixCondition(box) {
+  const prefixes = findBoxPrefixes(box, 4);
+  return prefixes.length <= MAX_PREFIX_COUNT
+    ? ['geohash4', 'in', prefixes]
+    : ['geohash3', 'in', findBoxPrefixes(box, 3)];
 }
 
-/** The prefixes confine the index scan to the region; the box drops the far parts of their cells. */
-function buildPinConditions({ origin, radiusKm }) {
-  if (radiusKm === null) return buildBoxConditions(WORLD_CELL);
-  const prefixes = findGeohashPrefixes(origin, radiusKm, 4);
+/** The geohash prefixes, or the city, confine the index scan to the region of `box`. */
+function buildBoxConditions({ radiusKm }, box) {
   return [
-    prefixes.length <= MAX_PREFIX_COUNT
-      ? ['geohash4', 'in', prefixes]
-      : ['geohash3', 'in', findGeohashPrefixes(origin, radiusKm, 3)],
-    ...buildBoxConditions(calculateBoundingBox(origin, radiusKm)),
+    ...(radiusKm === null ? [] : [buildPrefixCondition(box)]),
+    ['lat', '>=', box.south],
+    ['lat', '<=', box.north],
+    ['lng', '>=', box.west],
+    ['lng', '<=', box.east],
   ];
 }
 
 /**
- * The listings of a geohash range, in key order.
  * @param {SearchCriteria} criteria
- * @param {{start: number, end: number, afterId?: string, limit: number}} range `afterId` is the
- *   last listing already read at the key `start`.
+ * @returns {import('../../geo/boxes.js').Box} Holds every pin that can match.
+ */
+export function getSearchBox({ origin, radiusKm }) {
+  return radiusKm === null ? WORLD_BOX : calculateBoundingBox(origin, radiusKm);
+}
+
+/**
+ * The listings of a box, row by row from its south-west corner.
+ * @param {SearchCriteria} criteria
+ * @param {import('./unreadBoxes.js').UnreadBox} box
+ * @param {number} limit
  * @returns {ListingQuery}
  */
-export function buildRangeQuery(criteria, { start, end, afterId, limit }) {
+export function buildBoxQuery(criteria, box, limit) {
   return {
     listingType: criteria.listingType,
-    conditions: [
-      ...buildEqualityConditions(criteria),
-      ['geohash', '>=', formatGeohash(start)],
-      ['geohash', '<', formatGeohash(end)],
-    ],
-    order: [
-      ['geohash', 'asc'],
-      ['id', 'asc'],
-    ],
-    cursor: afterId ? [formatGeohash(start), afterId] : null,
+    conditions: [...buildEqualityConditions(criteria), ...buildBoxConditions(criteria, box)],
+    order: PIN_ORDER,
+    cursor: box.afterId ? [box.south, box.west, box.afterId] : null,
     limit,
   };
 }
@@ -93,7 +87,9 @@ export function buildOrderedQuery(criteria, { hasPin, cursor, limit }) {
     listingType: criteria.listingType,
     conditions: [
       ...buildEqualityConditions(criteria),
-      ...(hasPin ? buildPinConditions(criteria) : [['geohash', '==', null]]),
+      ...(hasPin
+        ? buildBoxConditions(criteria, getSearchBox(criteria))
+        : [['geohash', '==', null]]),
       ...(hasRatingFloor ? [['ratingAvg', '>=', criteria.minRating]] : []),
     ],
     order: getListingOrder(criteria, { hasPin }),

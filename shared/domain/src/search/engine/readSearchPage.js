@@ -42,6 +42,7 @@ import { advanceOrderedScan, createOrderedScan } from './orderedScan.js';
  * What a scan needs for one round trip.
  * @typedef {object} Round
  * @property {SearchCriteria} criteria
+ * @property {number} checkedCount Listings read before this round.
  * @property {number} missingCount Results that the page still lacks.
  * @property {number} expectedListingCount Listings to read for them, at the match rate so far.
  * @property {number} readBudget
@@ -65,9 +66,12 @@ const PRIOR_MATCH_COUNT = 5;
 
 const ADVANCE_SCAN = { distance: advanceDistanceScan, ordered: advanceOrderedScan };
 
-function createContinuation({ sort, radiusKm }) {
+function createContinuation(criteria) {
+  const { sort, radiusKm } = criteria;
   const scans = [
-    sort === SEARCH_SORT.DISTANCE ? createDistanceScan() : createOrderedScan({ hasPin: true }),
+    sort === SEARCH_SORT.DISTANCE
+      ? createDistanceScan(criteria)
+      : createOrderedScan({ hasPin: true }),
   ];
   if (radiusKm === null) scans.push(createOrderedScan({ hasPin: false }));
   return { scans, pendingResults: [], matchedIds: [], checkedCount: 0 };
@@ -112,6 +116,7 @@ export async function readSearchPage(
     const scan = scans.shift();
     const outcome = await ADVANCE_SCAN[scan.kind](scan, {
       criteria,
+      checkedCount,
       missingCount,
       expectedListingCount: (missingCount + SPARE_RESULT_COUNT) / matchRate,
       readBudget: remainingBudget,

@@ -221,3 +221,20 @@ it('returns the first page of 2,000 workers at one point without reading them al
   expect(page.results).toHaveLength(20);
   expect(countReads(queries)).toBeLessThan(150);
 });
+
+it.each([1, 5, 25])('searches %i km of an empty city in at most 3 queries', async (radiusKm) => {
+  const { readPage, queries } = createSearch([], { radiusKm });
+
+  const page = await readPage();
+
+  expect(page.totalCount).toBe(0);
+  expect(queries.length).toBeLessThanOrEqual(3);
+});
+
+it('makes at most 5 queries a page on average when it pages far from the origin', async () => {
+  const { readPage, queries } = createSearch(buildCity(3000), { radiusKm: 25 });
+
+  const pages = await readAllPages(readPage, 30);
+
+  expect(queries.length / pages.length).toBeLessThanOrEqual(5);
+});
