@@ -1,4 +1,11 @@
-import { Column, Icon, IconTile, Text, Touchable } from '@podmoga/mobile/core/components/index.js';
+import {
+  Column,
+  Icon,
+  IconTile,
+  Text,
+  Touchable,
+  useIsLargeFont,
+} from '@podmoga/mobile/core/components/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +20,7 @@ export const ROLE_ICONS = { employer: 'home', worker: 'briefcase' };
 export function RoleOption({ role, checked, onPress }) {
   const { t } = useTranslation('account');
   const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   return (
     <Touchable
       role="checkbox"
@@ -20,7 +28,7 @@ export function RoleOption({ role, checked, onPress }) {
       onPress={onPress}
       style={[styles.option, checked && styles.checked]}
     >
-      <IconTile icon={ROLE_ICONS[role]} size={48} />
+      {!isLargeFont && <IconTile icon={ROLE_ICONS[role]} size={48} />}
       <Column gap="none" flex>
         <Text variant="cardTitle">{t(`role.${role}.title`)}</Text>
         <Text variant="secondary" tone="secondary">

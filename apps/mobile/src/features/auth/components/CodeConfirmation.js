@@ -5,6 +5,7 @@ import {
   IconTile,
   Screen,
   Text,
+  useIsLargeFont,
   useToast,
 } from '@podmoga/mobile/core/components/index.js';
 import { isRetryableError } from '@podmoga/mobile/core/errors/index.js';
@@ -31,6 +32,7 @@ const ICON_BY_CONTACT_KIND = { phone: 'chatbox-ellipses', email: 'mail' };
 export function CodeConfirmation({ codeRequest, redemption, onResent, onBack }) {
   const { t } = useTranslation('auth');
   const toast = useToast();
+  const isLargeFont = useIsLargeFont();
   const resend = useRequestCode();
   const [code, setCode] = useState('');
   const { contact, resendAt } = codeRequest;
@@ -73,7 +75,7 @@ export function CodeConfirmation({ codeRequest, redemption, onResent, onBack }) 
 
   return (
     <Screen scroll onBack={onBack} footer={submitButton}>
-      <IconTile icon={ICON_BY_CONTACT_KIND[contact.kind]} size={56} />
+      {!isLargeFont && <IconTile icon={ICON_BY_CONTACT_KIND[contact.kind]} size={56} />}
       <Column gap="xs">
         <Text role="heading" variant="title">
           {t('code.title')}

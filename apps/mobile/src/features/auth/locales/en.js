@@ -32,7 +32,7 @@ export const en = {
     },
     submit: 'Confirm',
     resend: 'Send a new code',
-    resendIn: 'New code in {{seconds}} s',
+    resendIn: 'New code in {{seconds}}\u00a0s',
     resent: 'A new code has been sent',
   },
   link: {

@@ -32,7 +32,7 @@ export const ru = {
     },
     submit: 'Подтвердить',
     resend: 'Отправить новый код',
-    resendIn: 'Новый код — через {{seconds}} с',
+    resendIn: 'Новый код — через\u00a0{{seconds}}\u00a0с',
     resent: 'Новый код отправлен',
   },
   link: {

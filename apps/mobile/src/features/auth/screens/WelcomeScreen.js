@@ -14,6 +14,7 @@ import {
   Illustration,
   Screen,
   Text,
+  useIsLargeFont,
 } from '@podmoga/mobile/core/components/index.js';
 import { Form, FormTextField } from '@podmoga/mobile/core/forms/index.js';
 import { SIGN_OUT_REASON, useSession } from '@podmoga/mobile/core/session/index.js';
@@ -80,6 +81,7 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const { signOutReason } = useSession();
   const form = useForm({ resolver: yupResolver(signInFormSchema), defaultValues: DEFAULT_VALUES });
+  const isLargeFont = useIsLargeFont();
   const request = useRequestCode();
   useResumePendingSignIn();
 
@@ -92,7 +94,7 @@ export function WelcomeScreen({ navigation }) {
   return (
     <Form form={form}>
       <Screen scroll onBack={null}>
-        <WelcomeIllustration isCompact={Boolean(signOutReason)} />
+        <WelcomeIllustration isCompact={isLargeFont || Boolean(signOutReason)} />
         <Column gap="xs">
           <Text role="heading" variant="display">
             {t('common:appName')}

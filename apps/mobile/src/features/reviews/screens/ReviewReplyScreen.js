@@ -43,6 +43,7 @@ export function ReviewReplyScreen({ route }) {
         <Card>
           <FormTextField
             multiline
+            autoFocus
             name="text"
             label={t('reply.text')}
             placeholder={t('reply.placeholder')}

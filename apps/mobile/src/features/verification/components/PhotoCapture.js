@@ -19,9 +19,17 @@ import { useVerificationDraft } from '../hooks/useVerificationDraft.js';
 import { FramingGuide } from './FramingGuide.js';
 
 const ASPECT_RATIO = 3 / 4;
-// The header, the instruction and the footer, which must stay visible on a small phone.
-const RESERVED_HEIGHT = 320;
+// The viewfinder takes the height that these leave; the instruction grows with the system font.
+const BARS_HEIGHT = 160;
+const INSTRUCTION_HEIGHT = 160;
+const MIN_VIEWFINDER_WIDTH = 220;
 const CAMERA_STATUS = { STARTING: 'starting', READY: 'ready', FAILED: 'failed' };
+
+function useViewfinderWidth() {
+  const { height, fontScale } = useWindowDimensions();
+  const freeHeight = height - BARS_HEIGHT - INSTRUCTION_HEIGHT * fontScale;
+  return Math.max(MIN_VIEWFINDER_WIDTH, freeHeight * ASPECT_RATIO);
+}
 
 /** Holds a picture, and deletes its file unless the caller receives it through `acceptImage`. */
 function useCapturedImage(onAccept) {
@@ -59,7 +67,7 @@ export function PhotoCapture({ photo, onAccept, onClose }) {
   const { t } = useTranslation('verification');
   const styles = useStyles();
   const { camera, imagePicker } = useAdapters();
-  const maxWidth = (useWindowDimensions().height - RESERVED_HEIGHT) * ASPECT_RATIO;
+  const maxWidth = useViewfinderWidth();
   const isGranted = useCameraPermission();
   const cameraRef = useRef(null);
   const [cameraStatus, setCameraStatus] = useState(CAMERA_STATUS.STARTING);

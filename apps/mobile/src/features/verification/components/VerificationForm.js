@@ -8,6 +8,7 @@ import {
   Row,
   Screen,
   Text,
+  useIsLargeFont,
 } from '@podmoga/mobile/core/components/index.js';
 import { Form, FormTextField } from '@podmoga/mobile/core/forms/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
@@ -63,6 +64,7 @@ function ProfileFacts({ identity: { displayName, birthYear } }) {
 export function VerificationForm({ kind, identity, verification }) {
   const { t } = useTranslation('verification');
   const isPassport = kind === VERIFICATION_KIND.WORKER_PASSPORT;
+  const isLargeFont = useIsLargeFont();
   const photos = VERIFICATION_PHOTOS[kind];
   const { form, hasInput } = useVerificationForm(kind, identity.displayName);
   const submission = useSubmitVerification(kind);
@@ -87,7 +89,7 @@ export function VerificationForm({ kind, identity, verification }) {
           />
         ) : (
           <Row gap="md">
-            <IconTile icon="shield-checkmark" tone="success" />
+            {!isLargeFont && <IconTile icon="shield-checkmark" tone="success" />}
             <Text>{t(`form.intro.${kind}`)}</Text>
           </Row>
         )}

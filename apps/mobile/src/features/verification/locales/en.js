@@ -68,7 +68,7 @@ export const en = {
   },
   leave: {
     title: 'Leave without sending?',
-    message: 'The photos and details will be lost: we do not keep documents on your phone.',
+    message: 'The photos and details will be erased from this phone.',
     confirm: 'Leave',
     cancel: 'Stay',
   },
