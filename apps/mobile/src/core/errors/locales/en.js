@@ -103,6 +103,7 @@ export const en = {
     location_required: 'Put a pin on the map or type an address',
     underage: 'You must be {{min}} or older to work here',
     rating_required: 'Choose a rating from 1 to 5',
-    document_number_invalid: 'Enter the series and number: 7 to 12 letters and digits',
+    document_number_invalid:
+      'Enter the number, with its series if it has one: 7 to 12 letters and digits',
   },
 };

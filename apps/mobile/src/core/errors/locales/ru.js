@@ -147,6 +147,6 @@ export const ru = {
     location_required: 'Отметьте место на карте или введите адрес',
     underage: 'Работать через сервис можно с {{min}} лет',
     rating_required: 'Поставьте оценку от 1 до 5',
-    document_number_invalid: 'Введите серию и номер: от 7 до 12 букв и цифр',
+    document_number_invalid: 'Введите номер и, если есть, серию: от 7 до 12 букв и цифр',
   },
 };
