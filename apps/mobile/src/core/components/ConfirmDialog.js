@@ -32,7 +32,7 @@ export function ConfirmDialog({ options, visible, onAnswer, onHidden }) {
       style={styles.frame}
     >
       <View style={styles.dialog}>
-        <ScrollView bounces={false} contentContainerStyle={styles.texts}>
+        <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.texts}>
           <Text role="heading" variant="section">
             {title}
           </Text>

@@ -75,13 +75,16 @@ export function PagedList({
     ) : null;
 
   const placeholder =
-    query.data === undefined ? <QueryPlaceholder query={query} skeleton={skeleton} /> : empty;
+    query.data === undefined ? (
+      <QueryPlaceholder query={query} skeleton={skeleton} compact={Boolean(header)} />
+    ) : (
+      empty
+    );
 
   return (
     <FlatList
       data={items}
       tabIndex={0}
-      scrollEnabled={!query.isLoading}
       keyExtractor={getItemId}
       onEndReached={loadNextPage}
       onEndReachedThreshold={0.5}

@@ -3,7 +3,7 @@ import { use } from 'react';
 import { useIsOnline } from '../network/index.js';
 import { ErrorState, UnavailableState } from './FailureStates.js';
 import { ScrollContainer, ScrollToViewContext } from './ScrollContainer.js';
-import { SkeletonList } from './Skeleton.js';
+import { SkeletonList, SkeletonPage } from './Skeleton.js';
 
 /**
  * The skeleton, offline or error state of a query that has no data yet.
@@ -27,7 +27,13 @@ export function QueryPlaceholder({ query, skeleton = <SkeletonList />, compact }
  *   unavailable?: import('react').ReactNode, compact?: boolean}} props
  * @returns {import('react').ReactNode}
  */
-export function QueryBoundary({ query, children, skeleton, unavailable, compact }) {
+export function QueryBoundary({
+  query,
+  children,
+  skeleton = <SkeletonPage />,
+  unavailable,
+  compact,
+}) {
   const isInScrollContainer = use(ScrollToViewContext) !== null;
   if (query.data !== undefined && query.data !== null) {
     return children(query.data);

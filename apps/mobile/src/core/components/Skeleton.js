@@ -47,26 +47,45 @@ function SkeletonItem({ variant }) {
   );
 }
 
+function LoadingColumn(props) {
+  const { t } = useTranslation('ui');
+  return <Column accessible role="progressbar" aria-label={t('loading')} {...props} />;
+}
+
+/**
+ * A placeholder for a screen that shows or edits one item, announced as loading.
+ * @returns {import('react').ReactNode}
+ */
+export function SkeletonPage() {
+  const { radius } = useTheme();
+  return (
+    <LoadingColumn gap="xl">
+      <SkeletonSummary imageSize={88} imageRadius={radius.lg} />
+      <Skeleton height={72} radius={radius.md} />
+      <Column>
+        <Skeleton width="40%" height={20} />
+        <Skeleton />
+        <Skeleton />
+        <Skeleton width="70%" />
+      </Column>
+      <Skeleton height={140} radius={radius.md} />
+    </LoadingColumn>
+  );
+}
+
 /**
  * Placeholder cards or rows, announced as loading.
  * @param {{count?: number, variant?: 'card' | 'row', style?: object}} props
  * @returns {import('react').ReactNode}
  */
 export function SkeletonList({ count = 4, variant = 'card', style }) {
-  const { t } = useTranslation('ui');
   return (
-    <Column
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      gap={variant === 'row' ? 'xl' : 'md'}
-      style={style}
-    >
+    <LoadingColumn gap={variant === 'row' ? 'xl' : 'md'} style={style}>
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={{ opacity: 1 - (index / count) * 0.8 }}>
           <SkeletonItem variant={variant} />
         </View>
       ))}
-    </Column>
+    </LoadingColumn>
   );
 }
