@@ -1,4 +1,5 @@
 import { test as base, WORKER_NAME } from './fixtures/hiring.js';
+import { getMessage, submitInvitation } from './steps/chat.js';
 import { publishProfile } from './steps/profile.js';
 import {
   chooseVacancyAction,
@@ -115,6 +116,27 @@ test('the worker sees a response viewed, shortlisted and declined live', async (
 
   await page.getByRole('radio', { name: 'Отобранные' }).click();
   await expect(page.getByRole('heading', { name: 'Таких откликов нет' })).toBeVisible();
+});
+
+test('the employer writes to an applicant and invites them from the list', async ({
+  city,
+  factories,
+  openResponsesPage,
+  vacancy,
+  worker,
+}) => {
+  await factories.createResponse(vacancy, worker);
+  const page = await openResponsesPage();
+
+  await page.getByRole('button', { name: 'Написать' }).click();
+  await expect(page.getByText('Начните разговор')).toBeVisible();
+  await page.getByRole('button', { name: 'Назад' }).click();
+  await page.getByRole('button', { name: 'Пригласить' }).click();
+  await submitInvitation(page, { city, place: 'Кофейня' });
+  await expect(getMessage(page, 'Кофейня')).toBeVisible();
+  await page.getByRole('button', { name: 'Назад' }).click();
+
+  await expect(getCard(page, WORKER_NAME, 'Приглашение')).toBeVisible();
 });
 
 test('loads the next page of responses on scroll', async ({

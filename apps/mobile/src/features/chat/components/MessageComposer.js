@@ -1,4 +1,10 @@
-import { Column, IconButton, Row, Text } from '@podmoga/mobile/core/components/index.js';
+import {
+  Column,
+  IconButton,
+  Row,
+  Text,
+  useAnnouncement,
+} from '@podmoga/mobile/core/components/index.js';
 import { createStyles, useTheme } from '@podmoga/mobile/core/theme/index.js';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
@@ -15,6 +21,8 @@ export function MessageComposer({ conversationId, onSend }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { text, setText, excessLength, canSend, sendDraft } = useMessageDraft(conversationId);
+  const lengthError = excessLength > 0 && t('composer.tooLong', { count: excessLength });
+  useAnnouncement(lengthError);
 
   function sendMessage() {
     sendDraft();
@@ -35,7 +43,7 @@ export function MessageComposer({ conversationId, onSend }) {
           maxFontSizeMultiplier={2}
           value={text}
           onChangeText={setText}
-          style={[styles.input, excessLength > 0 && styles.invalid]}
+          style={[styles.input, lengthError && styles.invalid]}
         />
         <IconButton
           variant="primary"
@@ -45,9 +53,9 @@ export function MessageComposer({ conversationId, onSend }) {
           onPress={sendMessage}
         />
       </Row>
-      {excessLength > 0 && (
+      {lengthError && (
         <Text role="alert" variant="secondary" tone="error">
-          {t('composer.tooLong', { count: excessLength })}
+          {lengthError}
         </Text>
       )}
     </Column>
