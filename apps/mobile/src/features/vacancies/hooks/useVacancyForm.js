@@ -5,12 +5,11 @@ import {
   VACANCY_STATUS,
   vacancyDraftSchema,
 } from '@podmoga/domain';
-import { useFirebase } from '@podmoga/mobile/core/firebase/hooks.js';
 import { useFormDraft } from '@podmoga/mobile/core/forms/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { createVacancyId } from '../services/vacancyService.js';
+import { useNewVacancyId } from './useNewVacancyId.js';
 import { useSaveVacancy, useSetVacancyStatus } from './useVacancyMutations.js';
 
 function getFormValues(vacancy) {
@@ -18,22 +17,21 @@ function getFormValues(vacancy) {
 }
 
 /**
- * The editor's form. Edits are kept on the device until they are saved, together with the
- * vacancy's id, so that a retry after a restart creates no duplicate.
+ * The editor's form. Edits are kept on the device under the vacancy's id until they are saved.
+ * For a new vacancy, mount it once `useNewVacancyId` has loaded.
  * @param {object | null} vacancy The result of `readEditableVacancy`, or `null` for a new one.
  * @param {string | null} [initialCategory] The category that a new vacancy starts with.
  * @returns {object} `submitDraft` and `submitComplete` are `handleSubmit` with either schema.
  */
 export function useVacancyForm(vacancy, initialCategory) {
-  const firebase = useFirebase();
   const { city } = useSession();
   const saving = useSaveVacancy();
   const statusChange = useSetVacancyStatus();
-  const [storedId, setStoredId] = useState(vacancy?.id ?? null);
-  const [defaultValues] = useState(() =>
+  const { newVacancyId, replaceNewVacancyId } = useNewVacancyId();
+  const [defaultValues, setDefaultValues] = useState(() =>
     getFormValues(
       vacancy ?? {
-        id: createVacancyId(firebase),
+        id: newVacancyId,
         cityId: city.id,
         category: initialCategory,
         budgetUnit: BUDGET_UNIT.HOUR,
@@ -45,7 +43,7 @@ export function useVacancyForm(vacancy, initialCategory) {
     defaultValues,
     resolver: (...parameters) => yupResolver(schemaRef.current)(...parameters),
   });
-  const { isDraftRestored, clearDraft } = useFormDraft(`vacancy/${storedId ?? 'new'}`, form);
+  const { isDraftRestored, clearDraft } = useFormDraft(`vacancy/${defaultValues.id}`, form);
 
   function submitWithSchema(schema, onValid) {
     schemaRef.current = schema;
@@ -54,8 +52,9 @@ export function useVacancyForm(vacancy, initialCategory) {
 
   async function saveVacancy(values) {
     await saving.mutateAsync(values);
+    // The draft of an interrupted first save can also be finished from My items.
+    if (values.id === newVacancyId) replaceNewVacancyId();
     await clearDraft();
-    setStoredId(values.id);
   }
 
   async function publishVacancy(values) {
@@ -64,7 +63,10 @@ export function useVacancyForm(vacancy, initialCategory) {
   }
 
   function discardChanges() {
-    form.reset(defaultValues);
+    // An interrupted save may have stored the old id, which another text must not overwrite.
+    const values = vacancy ? defaultValues : { ...defaultValues, id: replaceNewVacancyId() };
+    setDefaultValues(values);
+    form.reset(values);
     return clearDraft();
   }
 

@@ -2,7 +2,15 @@ import { QueryBoundary, Screen } from '@podmoga/mobile/core/components/index.js'
 import { useTranslation } from 'react-i18next';
 import { VacancyForm } from '../components/VacancyForm.js';
 import { VacancyUnavailableState } from '../components/VacancyUnavailableState.js';
+import { useNewVacancyId } from '../hooks/useNewVacancyId.js';
 import { useEditableVacancy } from '../hooks/useVacancyQueries.js';
+
+function NewVacancyEditor({ category }) {
+  const { t } = useTranslation('vacancies');
+  const { newVacancyId } = useNewVacancyId();
+  if (newVacancyId === null) return <Screen title={t('editor.newTitle')} />;
+  return <VacancyForm vacancy={null} initialCategory={category} />;
+}
 
 function StoredVacancyEditor({ vacancyId }) {
   const { t } = useTranslation('vacancies');
@@ -23,5 +31,5 @@ function StoredVacancyEditor({ vacancyId }) {
 export function VacancyEditorScreen({ route }) {
   const { vacancyId, category } = route.params ?? {};
   if (vacancyId) return <StoredVacancyEditor vacancyId={vacancyId} />;
-  return <VacancyForm vacancy={null} initialCategory={category} />;
+  return <NewVacancyEditor category={category} />;
 }

@@ -1,14 +1,21 @@
 import { getCity, getCityDate } from '@podmoga/domain';
 import { renderScreen } from '@podmoga/mobile/testing/index.js';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createVacancy } from '../testing/createVacancy.js';
 import { VacancyEditorScreen } from './VacancyEditorScreen.js';
+
+async function renderEditor(options) {
+  const rendered = await renderScreen(VacancyEditorScreen, options);
+  await screen.findByLabelText('Название');
+  return rendered;
+}
 
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
 it('names the missing fields instead of opening the preview', async () => {
-  await renderScreen(VacancyEditorScreen);
+  await renderEditor();
 
   pressButton('Просмотр');
 
@@ -18,7 +25,7 @@ it('names the missing fields instead of opening the preview', async () => {
 });
 
 it('fills the text and the schedule from a template', async () => {
-  await renderScreen(VacancyEditorScreen);
+  await renderEditor();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Сиделка' }));
   pressButton('Шаблон: Сиделка с проживанием');
@@ -28,7 +35,7 @@ it('fills the text and the schedule from a template', async () => {
 });
 
 it('empties the pay when the new city has another currency', async () => {
-  await renderScreen(VacancyEditorScreen);
+  await renderEditor();
   fireEvent.changeText(screen.getByLabelText('Оплата'), '600');
 
   pressButton('Город: Москва');
@@ -40,13 +47,13 @@ it('empties the pay when the new city has another currency', async () => {
 });
 
 it('hints at requirements on the worker', async () => {
-  await renderScreen(VacancyEditorScreen);
+  await renderEditor();
   fireEvent.changeText(screen.getByLabelText('Название'), 'Нужна женщина до 45 лет');
   expect(await screen.findByText(/требования к полу и к возрасту$/)).toBeOnTheScreen();
 });
 
 it('asks before a template replaces typed text', async () => {
-  await renderScreen(VacancyEditorScreen);
+  await renderEditor();
   fireEvent.changeText(screen.getByLabelText('Название'), 'Няня на лето');
 
   fireEvent.press(screen.getByRole('radio', { name: 'Няня' }));
@@ -57,7 +64,7 @@ it('asks before a template replaces typed text', async () => {
 });
 
 it('offers the templates of the category that it is opened with', async () => {
-  await renderScreen(VacancyEditorScreen, { params: { category: 'carer' } });
+  await renderEditor({ params: { category: 'carer' } });
 
   expect(screen.getByRole('radio', { name: 'Сиделка' })).toBeChecked();
   expect(screen.getByRole('button', { name: 'Шаблон: Сиделка с проживанием' })).toBeOnTheScreen();
@@ -65,7 +72,7 @@ it('offers the templates of the category that it is opened with', async () => {
 
 it("offers start dates from the city's today, and shows the chosen one", async () => {
   const DateTimePicker = jest.fn(() => null);
-  await renderScreen(VacancyEditorScreen, { adapters: { DateTimePicker } });
+  await renderEditor({ adapters: { DateTimePicker } });
 
   pressButton(/^Дата начала/);
   const [{ min, onConfirm }] = DateTimePicker.mock.lastCall;
@@ -77,7 +84,7 @@ it("offers start dates from the city's today, and shows the chosen one", async (
 
 describe('with Firestore unreachable', () => {
   async function failToSave() {
-    const { storage } = await renderScreen(VacancyEditorScreen);
+    const { storage } = await renderEditor();
     fireEvent.changeText(screen.getByLabelText('Название'), 'Няня на лето');
     pressButton('В черновики');
     await screen.findByText(/^Нет связи с сервером/);
@@ -91,9 +98,34 @@ describe('with Firestore unreachable', () => {
 
   it("keeps the text and the vacancy's id for a retry after a restart", async () => {
     const storage = await failToSave();
-    expect(await storage.getItem('formDraft/vacancy/new')).toMatchObject({
-      id: expect.any(String),
+    const id = await storage.getItem('newVacancyId');
+    expect(await storage.getItem(`formDraft/vacancy/${id}`)).toMatchObject({
+      id,
       title: 'Няня на лето',
     });
   });
+});
+
+it('restores the typed text in the empty draft of an interrupted first save', async () => {
+  const emptyDraft = { ...createVacancy({ status: 'draft', title: '' }), point: null, address: '' };
+  await renderEditor({
+    params: { vacancyId: 'v1' },
+    queryData: [[['vacancy', 'v1', 'editable'], emptyDraft]],
+    storedValues: { newVacancyId: 'v1', 'formDraft/vacancy/v1': { title: 'Няня на лето' } },
+  });
+
+  expect(await screen.findByDisplayValue('Няня на лето')).toBeOnTheScreen();
+});
+
+it('starts again under another id when restored text is discarded', async () => {
+  const { storage } = await renderEditor({
+    storedValues: { newVacancyId: 'v1', 'formDraft/vacancy/v1': { title: 'Няня на лето' } },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: /начали заполнять/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Сбросить' }));
+
+  await waitFor(() => expect(screen.getByLabelText('Название')).toHaveDisplayValue(''));
+  expect(await storage.getItem('newVacancyId')).not.toBe('v1');
+  expect(await storage.getItem('formDraft/vacancy/v1')).toBeNull();
 });
