@@ -14,6 +14,15 @@ const PROFILE_COUNT = SEARCH_READ_BUDGET + 100;
 const GRID_SIDE = Math.ceil(Math.sqrt(PROFILE_COUNT));
 const GRID_STEP_KM = 0.2;
 
+/** The emulator runs triggers in order, so a later write's effect marks the end of its queue. */
+async function waitForTriggers(db) {
+  const reference = db.doc('workerProfiles/grid-1');
+  await reference.update({ firstPublishedAt: null });
+  await expect
+    .poll(async () => (await reference.get()).get('firstPublishedAt'), { timeout: 150_000 })
+    .not.toBeNull();
+}
+
 /** Nannies on a grid. Only the one at its corner, the farthest, has a driving licence. */
 async function storeProfiles(db) {
   const profiles = db.collection('workerProfiles');
@@ -32,6 +41,7 @@ async function storeProfiles(db) {
     batch.set(profiles.doc(userId), buildWorkerProfile(fields));
   }
   await batch.commit();
+  await waitForTriggers(db);
 }
 
 test('more workers than the map shows and than one step reads', async ({
@@ -41,9 +51,8 @@ test('more workers than the map shows and than one step reads', async ({
   t,
 }) => {
   test.slow();
-  const page = await openApp({ user: await factories.createEmployer({ cityId: CITY_ID }) });
   await storeProfiles(db);
-  await page.reload();
+  const page = await openApp({ user: await factories.createEmployer({ cityId: CITY_ID }) });
   const continueButton = page.getByRole('button', { name: t('search:partial.continue') });
   const waitOptions = { timeout: 60_000 };
 
@@ -53,7 +62,7 @@ test('more workers than the map shows and than one step reads', async ({
   );
   await captureScreen(page, 'map-first-300');
 
-  await page.getByRole('button', { name: t('search:filter.title') }).click();
+  await page.getByRole('button', { name: t('search:filter.title'), exact: true }).click();
   await page.getByRole('switch', { name: t('search:filter.hasLicence') }).click();
   await page.getByRole('button', { name: t('search:filter.apply.worker') }).click();
   await expect(continueButton).toBeVisible(waitOptions);

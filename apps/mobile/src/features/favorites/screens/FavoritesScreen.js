@@ -1,5 +1,10 @@
 import { LISTING_TYPE, SEARCHER_ROLE } from '@podmoga/domain';
-import { QueryBoundary, Screen, SegmentedControl } from '@podmoga/mobile/core/components/index.js';
+import {
+  QueryBoundary,
+  Screen,
+  SegmentedControl,
+  SkeletonList,
+} from '@podmoga/mobile/core/components/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { useState } from 'react';
@@ -36,7 +41,7 @@ export function FavoritesScreen() {
           />
         </View>
       )}
-      <QueryBoundary query={idsQuery}>
+      <QueryBoundary query={idsQuery} skeleton={<SkeletonList />}>
         {(favoriteIds) => (
           <FavoriteList key={listingType} listingType={listingType} favoriteIds={favoriteIds} />
         )}

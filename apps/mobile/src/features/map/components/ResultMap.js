@@ -1,4 +1,8 @@
 import { SEARCH_MAP_RESULT_LIMIT, SEARCH_ORIGIN } from '@podmoga/domain';
+import {
+  BAR_MAX_FONT_SCALE,
+  MaxFontScaleContext,
+} from '@podmoga/mobile/core/components/fontScale.js';
 import { Chip, Column, IconButton, useDisclosure } from '@podmoga/mobile/core/components/index.js';
 import { createStyles, useTheme } from '@podmoga/mobile/core/theme/index.js';
 import { PinMap } from '@podmoga/mobile/features/location/components/PinMap.js';
@@ -81,38 +85,41 @@ export function ResultMap({ search, onOpenFilters, onOpenArea, onOpenList, onRet
       fallback={<MapFailure onOpenList={onOpenList} onRetry={onRetry} />}
       {...camera.mapProps}
     >
-      <Column gap="sm" style={[styles.overlay, { top: topOffset }]}>
-        <MapChips search={search} onOpenFilters={onOpenFilters} onOpenArea={onOpenArea} />
-        <OriginBanner search={search} onChooseOrigin={onOpenArea} style={styles.banner} />
-        {camera.changedArea && (
-          <View style={styles.areaButton}>
-            <Chip
-              icon="search"
-              label={t('searchThisArea')}
-              onPress={() => search.setCriteriaWithOrigin({ ...criteria, ...camera.changedArea })}
-            />
-          </View>
-        )}
-      </Column>
-      <View style={[styles.overlay, styles.bottom]}>
-        <IconButton
-          variant="floating"
-          icon="locate-outline"
-          label={t(canReturnToDevice ? 'searchNearMe' : 'recenter')}
-          onPress={recenterMap}
-          style={styles.recenterButton}
-        />
-        <View
-          style={styles.panel}
-          onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
-        >
-          {previewResults.length > 0 ? (
-            renderResult(previewResults[0])
-          ) : (
-            <MapNotice search={search} searchResults={searchResults} onOpenList={onOpenList} />
+      {/* The overlays do not scroll, and with a larger font they would cover the map. */}
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+        <Column gap="sm" style={[styles.overlay, { top: topOffset }]}>
+          <MapChips search={search} onOpenFilters={onOpenFilters} onOpenArea={onOpenArea} />
+          <OriginBanner search={search} onChooseOrigin={onOpenArea} style={styles.banner} />
+          {camera.changedArea && (
+            <View style={styles.areaButton}>
+              <Chip
+                icon="search"
+                label={t('searchThisArea')}
+                onPress={() => search.setCriteriaWithOrigin({ ...criteria, ...camera.changedArea })}
+              />
+            </View>
           )}
+        </Column>
+        <View style={[styles.overlay, styles.bottom]}>
+          <IconButton
+            variant="floating"
+            icon="locate-outline"
+            label={t(canReturnToDevice ? 'searchNearMe' : 'recenter')}
+            onPress={recenterMap}
+            style={styles.recenterButton}
+          />
+          <View
+            style={styles.panel}
+            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+          >
+            {previewResults.length > 0 ? (
+              renderResult(previewResults[0])
+            ) : (
+              <MapNotice search={search} searchResults={searchResults} onOpenList={onOpenList} />
+            )}
+          </View>
         </View>
-      </View>
+      </MaxFontScaleContext>
       <SamePointSheet
         listingType={criteria.listingType}
         results={findResults(samePointIds)}

@@ -31,7 +31,7 @@ export function CompletenessMeter({ profile, onPressStep }) {
           <Text variant="label" tone="primary">
             {t(`completeness.next.${nextField}`)}
           </Text>
-          <Icon name="arrow-forward" size={16} tone="primary" />
+          <Icon inline name="arrow-forward" size={16} tone="primary" />
         </Touchable>
       )}
     </Column>
@@ -43,6 +43,7 @@ const useStyles = createStyles(({ spacing, sizes }) => ({
     minHeight: sizes.touchTarget,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
+    paddingVertical: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

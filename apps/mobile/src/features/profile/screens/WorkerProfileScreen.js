@@ -2,7 +2,6 @@ import {
   Banner,
   QueryBoundary,
   Screen,
-  SkeletonList,
   UnavailableState,
 } from '@podmoga/mobile/core/components/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
@@ -73,7 +72,7 @@ export function WorkerProfileScreen({ route, navigation }) {
       actions={query.data && !isOwn && <WorkerMenu worker={query.data} />}
       footer={query.data && <WorkerActions workerId={workerId} vacancyId={vacancyId} />}
     >
-      <QueryBoundary query={query} skeleton={<SkeletonList count={3} />} unavailable={unavailable}>
+      <QueryBoundary query={query} unavailable={unavailable}>
         {(worker) => <ProfileBody worker={worker} isOwn={isOwn} />}
       </QueryBoundary>
     </Screen>

@@ -16,7 +16,7 @@ import {
   SPOKEN_LANGUAGE,
   TUTOR_SUBJECT,
 } from '@podmoga/domain';
-import { Column, Row } from '@podmoga/mobile/core/components/index.js';
+import { Column, Row, useIsLargeFont } from '@podmoga/mobile/core/components/index.js';
 import { getCurrencySymbol, useFormat } from '@podmoga/mobile/core/format/index.js';
 import {
   Field,
@@ -76,15 +76,17 @@ function SkillsInput({ category, ...props }) {
 
 function BudgetFields({ criteria: { listingType, cityId } }) {
   const { t } = useTranslation('search');
+  const isLargeFont = useIsLargeFont();
+  const Amounts = isLargeFont ? Column : Row;
   const currencySymbol = getCurrencySymbol(getCityCurrency(getCity(cityId)));
   return (
     <Field label={t(`filter.budget.${listingType}`)}>
       {listingType === LISTING_TYPE.VACANCY && (
         <EnumChips name="budgetUnit" values={BUDGET_UNIT} keyPrefix="common:budgetUnit" />
       )}
-      <Row gap="md" align="flex-start">
+      <Amounts gap="md" align="stretch">
         {['budgetMin', 'budgetMax'].map((name) => (
-          <Column key={name} flex>
+          <Column key={name} flex={!isLargeFont}>
             <FormTextField
               name={name}
               aria-label={t(`filter.${name}.label`)}
@@ -94,7 +96,7 @@ function BudgetFields({ criteria: { listingType, cityId } }) {
             />
           </Column>
         ))}
-      </Row>
+      </Amounts>
     </Field>
   );
 }

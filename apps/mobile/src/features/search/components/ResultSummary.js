@@ -1,3 +1,7 @@
+import {
+  BAR_MAX_FONT_SCALE,
+  MaxFontScaleContext,
+} from '@podmoga/mobile/core/components/fontScale.js';
 import { Button, Row, Text } from '@podmoga/mobile/core/components/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { SaveSearchButton } from '@podmoga/mobile/features/savedSearches/components/SaveSearchButton.js';
@@ -15,22 +19,24 @@ export function ResultSummary({ search: { criteria, isReady }, totalCount, onCho
   const sortLabel = t(`sort.${criteria.sort}`);
 
   return (
-    <Row gap="none" style={styles.summary}>
-      <Text variant="secondary" tone="secondary" aria-live="polite" style={styles.total}>
-        {totalCount !== null && t('total', { total: totalCount })}
-        {!isReady && t('locating')}
-      </Text>
-      {isReady && <SaveSearchButton criteria={criteria} variant="icon" />}
-      <Button
-        variant="text"
-        size="small"
-        icon="swap-vertical"
-        label={sortLabel}
-        aria-label={`${t('sort.title')}: ${sortLabel}`}
-        onPress={onChooseSort}
-        style={styles.sortButton}
-      />
-    </Row>
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+      <Row wrap justify="flex-end" gap="none" style={styles.summary}>
+        <Text variant="secondary" tone="secondary" aria-live="polite" style={styles.total}>
+          {totalCount !== null && t('total', { total: totalCount })}
+          {!isReady && t('locating')}
+        </Text>
+        {isReady && <SaveSearchButton criteria={criteria} variant="icon" />}
+        <Button
+          variant="text"
+          size="small"
+          icon="swap-vertical"
+          label={sortLabel}
+          aria-label={`${t('sort.title')}: ${sortLabel}`}
+          onPress={onChooseSort}
+          style={styles.sortButton}
+        />
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 
@@ -38,5 +44,5 @@ const useStyles = createStyles(({ spacing }) => ({
   // The button's 44 pt target reaches into the gaps around the row.
   summary: { marginTop: -spacing.sm, marginBottom: -spacing.md },
   total: { flexGrow: 1 },
-  sortButton: { flexShrink: 1, marginRight: -spacing.sm },
+  sortButton: { marginRight: -spacing.sm },
 }));

@@ -108,7 +108,7 @@ export const ru = {
   suggestion: {
     radius: {
       message: 'В пределах {{radiusKm}} км есть {{matches}}.',
-      action: 'Искать в радиусе {{radiusKm}} км',
+      action: 'Искать в радиусе {{radiusKm}}\u00A0км',
     },
     city: { message: 'По всему городу есть {{matches}}.', action: 'Искать по всему городу' },
     filter: {

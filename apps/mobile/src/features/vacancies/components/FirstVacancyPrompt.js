@@ -1,11 +1,4 @@
-import {
-  Button,
-  Card,
-  Column,
-  IconTile,
-  Row,
-  Text,
-} from '@podmoga/mobile/core/components/index.js';
+import { Button, Card, IconTile, Row, Text } from '@podmoga/mobile/core/components/index.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useHasVacancies } from '../hooks/useVacancyQueries.js';
@@ -21,15 +14,13 @@ export function FirstVacancyPrompt({ category }) {
   if (useHasVacancies() !== false) return null;
   return (
     <Card>
-      <Row gap="md" align="flex-start">
+      <Row gap="md">
         <IconTile icon="megaphone" />
-        <Column gap="none" flex>
-          <Text variant="cardTitle">{t('prompt.title')}</Text>
-          <Text variant="secondary" tone="secondary">
-            {t('prompt.message')}
-          </Text>
-        </Column>
+        <Text variant="cardTitle">{t('prompt.title')}</Text>
       </Row>
+      <Text variant="secondary" tone="secondary">
+        {t('prompt.message')}
+      </Text>
       <Button
         variant="tonal"
         size="small"

@@ -6,6 +6,7 @@ import {
   PagedList,
   QueryBoundary,
   Screen,
+  SkeletonList,
 } from '@podmoga/mobile/core/components/index.js';
 import { useOpenConversation } from '@podmoga/mobile/features/chat/hooks/useOpenConversation.js';
 import { WorkerCard } from '@podmoga/mobile/features/profile/components/WorkerCard.js';
@@ -101,7 +102,11 @@ export function MatchingWorkersScreen({ route, navigation }) {
   );
   return (
     <Screen title={t('matches.title')} subtitle={query.data?.title} footer={footer}>
-      <QueryBoundary query={query} unavailable={<VacancyUnavailableState />}>
+      <QueryBoundary
+        query={query}
+        skeleton={<SkeletonList />}
+        unavailable={<VacancyUnavailableState />}
+      >
         {(vacancy) => <MatchingWorkerList vacancy={vacancy} header={header} />}
       </QueryBoundary>
     </Screen>
