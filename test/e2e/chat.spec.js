@@ -1,4 +1,4 @@
-import { EMPLOYER_NAME, test, WORKER_NAME } from './fixtures/hiring.js';
+import { EMPLOYER_NAME, HIRING_FIXTURES, WORKER_NAME } from './fixtures/hiring.js';
 import {
   chooseThreadAction,
   getChatsTab,
@@ -6,7 +6,9 @@ import {
   openThread,
   sendMessage,
 } from './steps/chat.js';
-import { expect } from './support/index.js';
+import { expect, test as base } from './support/index.js';
+
+const test = base.extend(HIRING_FIXTURES);
 
 const GREETING = 'Здравствуйте! Вы ещё ищете работу?';
 

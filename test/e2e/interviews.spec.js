@@ -1,6 +1,8 @@
-import { EMPLOYER_NAME, test } from './fixtures/hiring.js';
+import { EMPLOYER_NAME, HIRING_FIXTURES } from './fixtures/hiring.js';
 import { chooseThreadAction, getMessage, submitInvitation } from './steps/chat.js';
-import { expect } from './support/index.js';
+import { expect, test as base } from './support/index.js';
+
+const test = base.extend(HIRING_FIXTURES);
 
 const PLACE = 'Кофейня у вокзала';
 

@@ -1,6 +1,6 @@
-import { EMPLOYER_NAME, test } from './fixtures/hiring.js';
+import { EMPLOYER_NAME } from './fixtures/hiring.js';
 import { getChatsTab, openThread, sendMessage } from './steps/chat.js';
-import { expect, getPushes } from './support/index.js';
+import { expect, getPushes, test } from './support/index.js';
 
 const PERMITTED = { permissions: { notifications: 'granted' } };
 

@@ -1,4 +1,4 @@
-import { test as base, WORKER_NAME } from './fixtures/hiring.js';
+import { HIRING_FIXTURES, WORKER_NAME } from './fixtures/hiring.js';
 import { getMessage, submitInvitation } from './steps/chat.js';
 import { publishProfile } from './steps/profile.js';
 import {
@@ -8,9 +8,11 @@ import {
   openVacancy,
   respondToVacancy,
 } from './steps/vacancies.js';
-import { expect } from './support/index.js';
+import { expect, test as base } from './support/index.js';
 
 const test = base.extend({
+  ...HIRING_FIXTURES,
+
   /** Opens the My items tab on a new device of `user`. */
   openItemsPage: ({ openApp }, provide) =>
     provide(async (user) => {
@@ -107,14 +109,14 @@ test('the worker sees a response viewed, shortlisted and declined live', async (
   await page.getByRole('button', { name: 'Назад' }).click();
   await expect(page.getByRole('radio', { name: 'Новые', exact: true })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Отобрать' }).click();
+  await page.getByRole('button', { name: 'На заметку' }).click();
   await expect(getCard(workerPage, vacancy.title, 'Вас рассматривают')).toBeVisible();
 
   await page.getByRole('button', { name: 'Отказать' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Отказать' }).click();
   await expect(getCard(workerPage, vacancy.title, 'Отказ')).toBeVisible();
 
-  await page.getByRole('radio', { name: 'Отобранные' }).click();
+  await page.getByRole('radio', { name: 'На заметке' }).click();
   await expect(page.getByRole('heading', { name: 'Таких откликов нет' })).toBeVisible();
 });
 

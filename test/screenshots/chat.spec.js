@@ -1,7 +1,9 @@
 import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS } from '@podmoga/domain';
-import { EMPLOYER_NAME, test } from '@podmoga/test/e2e/fixtures/hiring.js';
+import { EMPLOYER_NAME, HIRING_FIXTURES } from '@podmoga/test/e2e/fixtures/hiring.js';
 import { getChatsTab, getMessage, openThread, sendMessage } from '@podmoga/test/e2e/steps/chat.js';
-import { captureScreen, expect } from './support/index.js';
+import { captureScreen, expect, test as base } from './support/index.js';
+
+const test = base.extend(HIRING_FIXTURES);
 
 const VACANCY_TITLE = 'Няня для мальчика 2 лет';
 

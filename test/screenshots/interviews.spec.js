@@ -1,7 +1,9 @@
 import { DAY_MS, getCityDate, getInvitationTimeMs } from '@podmoga/domain';
-import { test } from '@podmoga/test/e2e/fixtures/hiring.js';
+import { HIRING_FIXTURES } from '@podmoga/test/e2e/fixtures/hiring.js';
 import { openThread, sendMessage } from '@podmoga/test/e2e/steps/chat.js';
-import { captureScreen, expect } from './support/index.js';
+import { captureScreen, expect, test as base } from './support/index.js';
+
+const test = base.extend(HIRING_FIXTURES);
 
 const LONG_NAME = 'Александра-Виктория Константиновна Преображенская-Нурсултан';
 const LONG_PLACE =
@@ -66,7 +68,7 @@ test('a worker is invited', async ({
   await acceptInvitation(page, t);
   await captureScreen(page, 'interview-accepted');
 
-  await getButton(page, t('interviews:action.declined')).click();
+  await getButton(page, t('interviews:action.withdrawn')).click();
   await getButton(page, t('interviews:confirm.keep')).click({ trial: true });
   await captureScreen(page, 'interview-decline');
   await getButton(page, t('interviews:confirm.keep')).click();
@@ -91,9 +93,11 @@ test('the longest name and place', async ({ city, factories, openApp, worker, t 
 
   await acceptInvitation(page, t);
   await openInterviews(page, t);
+  await captureScreen(page, 'interviews-longest');
+
   await getButton(page, t('interviews:calendar.add')).click();
   await expect(page.getByText(t('interviews:calendar.denied'))).toBeVisible();
-  await captureScreen(page, 'interviews-longest-permission-denied');
+  await captureScreen(page, 'interviews-permission-denied');
 });
 
 test('an employer invites', async ({ factories, openChat, employer, worker, t }) => {

@@ -4,8 +4,10 @@ import {
   RESPONSE_DAILY_LIMIT,
   RESPONSE_MESSAGE_MAX_LENGTH,
 } from '@podmoga/domain';
-import { test } from '@podmoga/test/e2e/fixtures/hiring.js';
-import { captureScreen, expect } from './support/index.js';
+import { HIRING_FIXTURES } from '@podmoga/test/e2e/fixtures/hiring.js';
+import { captureScreen, expect, test as base } from './support/index.js';
+
+const test = base.extend(HIRING_FIXTURES);
 
 const LONG_TITLE =
   'Няня-гувернантка для двойняшек с английским языком, сопровождением на занятия и поездками за город';

@@ -6,6 +6,7 @@ import {
   Row,
   Text,
   Touchable,
+  useIsLargeFont,
 } from '@podmoga/mobile/core/components/index.js';
 import { useFormat } from '@podmoga/mobile/core/format/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
@@ -41,6 +42,7 @@ function describeUnsentEntry(t, entry) {
 export function ConversationRow({ conversation }) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   const navigation = useNavigation();
   const { userId } = useSession();
   const { formatTime, formatDayLabel } = useFormat();
@@ -58,6 +60,11 @@ export function ConversationRow({ conversation }) {
     : describeLastMessage(t, { lastMessage, userId, participant });
   const previewTone = unreadCount > 0 ? 'default' : 'secondary';
   const unreadLabel = unreadCount > 0 && t('inbox.unread', { count: unreadCount });
+  const timeText = (
+    <Text variant="caption" tone={unreadCount > 0 ? 'primary' : 'secondary'}>
+      {time}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -73,9 +80,7 @@ export function ConversationRow({ conversation }) {
           <Column flex>
             <ParticipantName participant={participant} />
           </Column>
-          <Text variant="caption" tone={unreadCount > 0 ? 'primary' : 'secondary'}>
-            {time}
-          </Text>
+          {!isLargeFont && timeText}
         </Row>
         {vacancyTitle ? (
           <Text variant="secondary" tone="primary" numberOfLines={1}>
@@ -86,12 +91,13 @@ export function ConversationRow({ conversation }) {
           <Text
             variant={unreadCount > 0 ? 'label' : 'secondary'}
             tone={unsentEntry?.status === DELIVERY_STATUS.FAILED ? 'error' : previewTone}
-            numberOfLines={vacancyTitle ? 1 : 2}
+            numberOfLines={vacancyTitle && !isLargeFont ? 1 : 2}
           >
             {preview}
           </Text>
           <CountBadge count={unreadCount} />
         </Row>
+        {isLargeFont && timeText}
       </Column>
     </Touchable>
   );

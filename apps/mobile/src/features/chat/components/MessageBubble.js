@@ -1,4 +1,4 @@
-import { Icon, Row, Text } from '@podmoga/mobile/core/components/index.js';
+import { Icon, Row, Text, useIsLargeFont } from '@podmoga/mobile/core/components/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
@@ -22,6 +22,7 @@ const APPEARANCE_BY_STATUS = {
 export function MessageBubble({ message, onLongPress }) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   const { styleName, tone, footerTone } =
     APPEARANCE_BY_STATUS[message.deliveryStatus] ?? RECEIVED_APPEARANCE;
   return (
@@ -32,6 +33,7 @@ export function MessageBubble({ message, onLongPress }) {
       onLongPress={onLongPress}
       style={({ pressed }) => [
         styles.bubble,
+        isLargeFont && styles.wide,
         message.deliveryStatus && styles.own,
         styles[styleName],
         pressed && styles.pressed,
@@ -45,16 +47,17 @@ export function MessageBubble({ message, onLongPress }) {
 
 /**
  * Stands in for a message that moderation has hidden.
+ * @param {{isOwn: boolean}} props The sender is also told the reason.
  * @returns {import('react').ReactNode}
  */
-export function HiddenMessage() {
+export function HiddenMessage({ isOwn }) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   return (
     <Row style={[styles.bubble, styles.hidden]}>
       <Icon inline name="eye-off-outline" size={16} tone="secondary" />
       <Text variant="secondary" tone="secondary">
-        {t('message.hidden')}
+        {isOwn ? t('message.ownHidden') : t('message.hidden')}
       </Text>
     </Row>
   );
@@ -70,6 +73,7 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     borderWidth: 1,
     borderColor: colors.transparent,
   },
+  wide: { maxWidth: '94%' },
   own: { borderBottomRightRadius: spacing.xs },
   received: {
     borderBottomLeftRadius: spacing.xs,

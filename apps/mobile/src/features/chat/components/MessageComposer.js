@@ -77,6 +77,8 @@ const useStyles = createStyles(({ colors, spacing, radius, sizes, typography }) 
     backgroundColor: colors.input,
     color: colors.text,
     fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   invalid: { borderColor: colors.error },
 }));

@@ -12,7 +12,7 @@ import { MessageFooter } from './MessageFooter.js';
 function MessageContent({ message, conversation, participantName, isReadOnly, onOpenMenu }) {
   // A hidden invitation has lost its place, but its parties must still be able to cancel it.
   if (message.hidden && message.inviteStatus !== INVITATION_STATUS.ACCEPTED)
-    return <HiddenMessage />;
+    return <HiddenMessage isOwn={message.deliveryStatus !== null} />;
   if (message.kind === MESSAGE_KIND.TEXT) {
     return <MessageBubble message={message} onLongPress={onOpenMenu} />;
   }

@@ -35,6 +35,7 @@ export const en = {
     share: 'Copy or share',
     report: 'Report this message',
     hidden: 'Message hidden by moderation',
+    ownHidden: 'A moderator hid your message because it breaks the rules',
   },
   delivery: {
     pending: 'Waiting to send',

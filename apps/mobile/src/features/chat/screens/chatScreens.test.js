@@ -106,6 +106,12 @@ test('a hidden message does not show its text', async () => {
   expect(screen.queryByText(MESSAGE.text)).toBeNull();
 });
 
+test('the sender of a hidden message is told the reason', async () => {
+  await renderChat(ChatThreadScreen, { message: { senderId: 'user1', hidden: true } });
+
+  expect(screen.getByText(/нарушает правила/)).toBeOnTheScreen();
+});
+
 test('the scam warning leads to a report of its message', async () => {
   const message = { text: 'Назовите код из смс' };
   const { onNavigate } = await renderChat(ChatThreadScreen, { message });

@@ -1,6 +1,6 @@
 import { INTERVIEW_DURATION_MS } from '@podmoga/domain';
 import { useAdapters } from '@podmoga/mobile/core/adapters/index.js';
-import { Button, useToast } from '@podmoga/mobile/core/components/index.js';
+import { Button, useConfirm, useToast } from '@podmoga/mobile/core/components/index.js';
 import { useTranslation } from 'react-i18next';
 
 /**
@@ -12,6 +12,16 @@ export function AddToCalendarButton({ interview: { inviteAt, invitePlace }, part
   const { t } = useTranslation('interviews');
   const { calendar, system } = useAdapters();
   const toast = useToast();
+  const confirm = useConfirm();
+
+  async function offerSettings() {
+    const isConfirmed = await confirm({
+      title: t('calendar.denied'),
+      message: t('calendar.deniedMessage'),
+      confirmLabel: t('calendar.openSettings'),
+    });
+    if (isConfirmed) await system.openSettings();
+  }
 
   async function createEvent() {
     try {
@@ -22,10 +32,7 @@ export function AddToCalendarButton({ interview: { inviteAt, invitePlace }, part
         location: invitePlace,
       });
       if (outcome === 'saved') toast.show(t('calendar.saved'));
-      if (outcome === 'denied') {
-        const action = { label: t('calendar.openSettings'), onPress: system.openSettings };
-        toast.show(t('calendar.denied'), { action });
-      }
+      if (outcome === 'denied') await offerSettings();
     } catch {
       toast.showError(t('calendar.failed'));
     }

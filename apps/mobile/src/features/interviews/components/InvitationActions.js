@@ -23,11 +23,16 @@ export function InvitationActions({ invitation, conversationId, role, isReadOnly
     (status) => canTransitionInvitation({ from: invitation.inviteStatus, to: status, role }),
   );
 
+  /** Declining after accepting has its own wording. */
+  function getTextKey(status) {
+    return status === DECLINED && invitation.inviteStatus === ACCEPTED ? 'withdrawn' : status;
+  }
+
   function confirmStatus(status) {
     return confirm({
-      title: t(`confirm.${status}`),
+      title: t(`confirm.${getTextKey(status)}`),
       message: t('confirm.message'),
-      confirmLabel: t(`action.${status}`),
+      confirmLabel: t(`action.${getTextKey(status)}`),
       cancelLabel: t('confirm.keep'),
       destructive: true,
     });
@@ -49,7 +54,7 @@ export function InvitationActions({ invitation, conversationId, role, isReadOnly
           key={status}
           size="small"
           variant={getVariant(status)}
-          label={t(`action.${status}`)}
+          label={t(`action.${getTextKey(status)}`)}
           loading={savingStatus === status}
           disabled={savingStatus !== null && savingStatus !== status}
           onPress={() => changeStatus(status)}

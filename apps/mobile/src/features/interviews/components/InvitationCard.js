@@ -1,5 +1,5 @@
 import { INVITATION_STATUS, getParticipantRole } from '@podmoga/domain';
-import { Card, Row, Tag } from '@podmoga/mobile/core/components/index.js';
+import { Card, Row, Tag, useIsLargeFont } from '@podmoga/mobile/core/components/index.js';
 import { useCurrentTime } from '@podmoga/mobile/core/hooks/index.js';
 import { useSession } from '@podmoga/mobile/core/session/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
@@ -30,6 +30,7 @@ export function InvitationCard({
 }) {
   const { t } = useTranslation('interviews');
   const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   const { userId } = useSession();
   const role = getParticipantRole(conversation, userId);
   const isUpcoming = invitation.inviteAt > useCurrentTime();
@@ -38,7 +39,7 @@ export function InvitationCard({
   const isOpen = isUpcoming && [PENDING, ACCEPTED].includes(status);
 
   return (
-    <Card style={styles.card} contentStyle={styles.content}>
+    <Card style={isLargeFont ? styles.fullWidthCard : styles.card} contentStyle={styles.content}>
       <Pressable
         role="article"
         accessibilityActions={onLongPress && [{ name: 'longpress', label: t('chat:message.menu') }]}
@@ -72,7 +73,9 @@ export function InvitationCard({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { width: '90%' },
+  // Both tags fit on one line from this width, which is the whole thread on a 320 pt screen.
+  card: { width: '90%', minWidth: 288 },
+  fullWidthCard: { width: '100%' },
   content: { gap: spacing.sm, paddingBottom: spacing.sm },
   summary: { gap: spacing.md, paddingBottom: spacing.xs },
 }));

@@ -36,7 +36,7 @@ test('a denied calendar permission offers the system settings', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Добавить в календарь' }));
   fireEvent.press(await screen.findByText('Настройки'));
 
-  expect(adapters.system.openSettings).toHaveBeenCalled();
+  await waitFor(() => expect(adapters.system.openSettings).toHaveBeenCalled());
 });
 
 test('UpcomingInterviews renders nothing once the stored interview has ended', async () => {

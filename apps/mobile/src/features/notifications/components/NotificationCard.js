@@ -1,5 +1,12 @@
 import { describeNotification, NOTIFICATION_SETTING_BY_KIND } from '@podmoga/domain';
-import { Card, Column, IconTile, Row, Text } from '@podmoga/mobile/core/components/index.js';
+import {
+  Card,
+  Column,
+  IconTile,
+  Row,
+  Text,
+  useIsLargeFont,
+} from '@podmoga/mobile/core/components/index.js';
 import { useFormat } from '@podmoga/mobile/core/format/index.js';
 import { usePublicUser } from '@podmoga/mobile/core/session/index.js';
 import { createStyles } from '@podmoga/mobile/core/theme/index.js';
@@ -14,6 +21,7 @@ import { SETTING_ICONS } from '../settingIcons.js';
 export function NotificationCard({ notification, onPress }) {
   const { t, i18n } = useTranslation('notifications');
   const styles = useStyles();
+  const isLargeFont = useIsLargeFont();
   const { formatRelativeTime } = useFormat();
   const { kind, actorId, read, createdAt } = notification;
   const actorName = usePublicUser(actorId)?.displayName;
@@ -25,18 +33,24 @@ export function NotificationCard({ notification, onPress }) {
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
-        <IconTile
-          icon={SETTING_ICONS[NOTIFICATION_SETTING_BY_KIND[kind]]}
-          tone={read ? 'neutral' : 'info'}
-        />
+        {!isLargeFont && (
+          <IconTile
+            icon={SETTING_ICONS[NOTIFICATION_SETTING_BY_KIND[kind]]}
+            tone={read ? 'neutral' : 'info'}
+          />
+        )}
         <Column gap="xs" flex>
-          <Text variant="bodyStrong">{title}</Text>
+          <Row align="flex-start" justify="space-between">
+            <Text variant="bodyStrong">{title}</Text>
+            {!read && (
+              <View accessible role="img" aria-label={t('unread')} style={styles.unreadMark} />
+            )}
+          </Row>
           <Text variant="secondary">{body}</Text>
           <Text variant="caption" tone="secondary">
             {formatRelativeTime(createdAt)}
           </Text>
         </Column>
-        {!read && <View role="img" aria-label={t('unread')} style={styles.unreadMark} />}
       </Row>
     </Card>
   );

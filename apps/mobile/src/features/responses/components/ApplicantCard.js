@@ -1,13 +1,31 @@
-import { calculateDistanceKm, getListingPoint, RESPONSE_STATUS, ROLE } from '@podmoga/domain';
-import { Avatar, Card, Column, Row, Tag, Text } from '@podmoga/mobile/core/components/index.js';
+import {
+  calculateDistanceKm,
+  getListingPoint,
+  getMessagePreview,
+  RESPONSE_STATUS,
+  ROLE,
+} from '@podmoga/domain';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  Row,
+  Tag,
+  Text,
+} from '@podmoga/mobile/core/components/index.js';
 import { useFormat } from '@podmoga/mobile/core/format/index.js';
 import { getPublicUserName, usePublicUser } from '@podmoga/mobile/core/session/index.js';
 import { WorkerSummary } from '@podmoga/mobile/features/profile/components/WorkerSummary.js';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetResponseStatus } from '../hooks/useResponseMutations.js';
 import { ApplicantActions } from './ApplicantActions.js';
 import { ResponseStatusTag } from './ResponseStatusTag.js';
+
+/** A longer cover message starts as a preview, so that one applicant does not fill the list. */
+const UNCOLLAPSED_MAX_LENGTH = 300;
 
 function getCommuteDistanceKm(vacancy, profile) {
   const [from, to] = [getListingPoint(vacancy), profile && getListingPoint(profile)];
@@ -44,6 +62,7 @@ export function ApplicantCard({ response, vacancy, profile }) {
   const worker = usePublicUser(response.workerId);
   const workerName = getPublicUserName(t, worker);
   const { setStatus } = useSetResponseStatus(response.id, { isSilent: true });
+  const [isCollapsed, setIsCollapsed] = useState(response.message.length > UNCOLLAPSED_MAX_LENGTH);
   const distanceKm = getCommuteDistanceKm(vacancy, profile);
 
   function markViewed() {
@@ -63,11 +82,22 @@ export function ApplicantCard({ response, vacancy, profile }) {
     );
   }
 
+  const footer = (
+    <>
+      {isCollapsed && (
+        <Button
+          size="small"
+          variant="text"
+          label={t('list.readMore')}
+          onPress={() => setIsCollapsed(false)}
+        />
+      )}
+      <ApplicantActions response={response} workerName={workerName} onView={markViewed} />
+    </>
+  );
+
   return (
-    <Card
-      onPress={openProfile}
-      footer={<ApplicantActions response={response} workerName={workerName} onView={markViewed} />}
-    >
+    <Card onPress={openProfile} footer={footer}>
       {profile ? (
         <WorkerSummary worker={profile} />
       ) : (
@@ -80,7 +110,7 @@ export function ApplicantCard({ response, vacancy, profile }) {
           {formatRelativeTime(response.createdAt)}
         </Text>
       </Row>
-      <Text>{response.message}</Text>
+      <Text>{isCollapsed ? getMessagePreview(response.message) : response.message}</Text>
     </Card>
   );
 }

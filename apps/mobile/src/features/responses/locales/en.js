@@ -76,6 +76,7 @@ export const en = {
     emptyFilterTitle: 'No such responses',
     showAll: 'Show all',
     profileUnavailable: 'The profile is hidden now',
+    readMore: 'Read more',
     write: 'Write',
     invite: 'Invite',
     shortlist: 'Shortlist',

@@ -73,11 +73,20 @@ describe('VacancyResponsesScreen', () => {
     expect(screen.queryByRole('button', { name: 'Написать' })).toBeNull();
   });
 
+  it('shows the end of a long cover message on request', async () => {
+    await renderResponse({ message: `${'Живу рядом. '.repeat(40)}Звоните` });
+    expect(screen.queryByText(/Звоните/)).toBeNull();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Читать полностью' }));
+
+    expect(screen.getByText(/Звоните/)).toBeOnTheScreen();
+  });
+
   it('offers only the transitions that an invited response has', async () => {
     await renderResponse({ status: 'invited' });
 
     expect(screen.getByRole('button', { name: 'Отказать' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Отобрать' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'На заметку' })).toBeNull();
     expect(screen.queryByRole('button', { name: 'Пригласить' })).toBeNull();
   });
 });

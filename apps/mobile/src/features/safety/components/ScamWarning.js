@@ -1,8 +1,7 @@
 import { detectScamSignals } from '@podmoga/domain';
-import { Banner } from '@podmoga/mobile/core/components/index.js';
+import { Banner, useIsLargeFont } from '@podmoga/mobile/core/components/index.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 /**
  * A quiet warning about a received text. Renders nothing for ordinary text.
@@ -11,6 +10,7 @@ import { StyleSheet } from 'react-native';
  */
 export function ScamWarning({ text, onReport }) {
   const { t } = useTranslation('safety');
+  const isLargeFont = useIsLargeFont();
   const signals = useMemo(() => detectScamSignals(text), [text]);
   if (signals.length === 0) return null;
   return (
@@ -19,9 +19,7 @@ export function ScamWarning({ text, onReport }) {
       icon="shield-outline"
       message={signals.map((signal) => t(`warning.${signal}`)).join(' ')}
       action={{ label: t('common:action.report'), onPress: onReport }}
-      style={styles.warning}
+      style={{ width: isLargeFont ? '100%' : '90%' }}
     />
   );
 }
-
-const styles = StyleSheet.create({ warning: { width: '90%' } });
