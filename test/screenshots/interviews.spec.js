@@ -26,6 +26,7 @@ function buildInvitation(city, invitePlace) {
 async function acceptInvitation(page, t) {
   await getButton(page, t('interviews:action.accepted')).click();
   await expect(page.getByText(t('safety:checklist.title'))).toBeVisible();
+  await expect(page.getByText(t('interviews:acceptedNotice'))).toBeVisible();
 }
 
 async function openInterviews(page, t) {

@@ -15,6 +15,7 @@ export const en = {
     withdrawn: 'I cannot come',
     cancelled: 'Cancel interview',
   },
+  acceptedNotice: 'Invitation accepted',
   confirm: {
     declined: 'Decline the invitation?',
     withdrawn: 'Withdraw from the interview?',

@@ -15,6 +15,7 @@ export const ru = {
     withdrawn: 'Не смогу прийти',
     cancelled: 'Отменить встречу',
   },
+  acceptedNotice: 'Приглашение принято',
   confirm: {
     declined: 'Отклонить приглашение?',
     withdrawn: 'Отказаться от встречи?',
@@ -28,7 +29,7 @@ export const ru = {
     date: 'Дата',
     time: 'Время',
     place: 'Место',
-    placeExample: 'Например, кафе рядом',
+    placeExample: 'Например, кафе',
     placeHint: 'Первую встречу лучше назначить в людном месте',
     submit: 'Отправить приглашение',
   },

@@ -57,7 +57,7 @@ export function ApplicantActions({ response, workerName, onView }) {
           })}
           {renderStatusButton(SHORTLISTED, {
             variant: 'outline',
-            label: t('list.shortlist'),
+            label: response.status === DECLINED ? t('list.reconsider') : t('list.shortlist'),
             onPress: () => setStatus(SHORTLISTED),
           })}
         </Row>

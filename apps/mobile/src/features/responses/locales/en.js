@@ -31,7 +31,7 @@ export const en = {
     title: 'Response',
     message: 'Cover message',
     placeholder: 'Describe your experience and when you can start',
-    hint: 'The family will see your profile with this message',
+    hint: 'The family will see your profile with this message.',
     phrases: {
       greeting: 'Hello!',
       experience: 'I have done this work.',
@@ -80,9 +80,9 @@ export const en = {
     write: 'Write',
     invite: 'Invite',
     shortlist: 'Shortlist',
+    reconsider: 'Reconsider',
     decline: 'Decline',
     declineTitle: 'Decline this applicant?',
-    declineMessage:
-      '{{name}} will be notified. You can shortlist the response later if you change your mind.',
+    declineMessage: '{{name}} will be notified. You can reconsider the response later.',
   },
 };

@@ -7,6 +7,7 @@ import {
   Chip,
   ChipRow,
   Screen,
+  Text,
   useToast,
 } from '@podmoga/mobile/core/components/index.js';
 import { getErrorMessage } from '@podmoga/mobile/core/errors/index.js';
@@ -111,10 +112,12 @@ export function ResponseEditorScreen({ route, navigation }) {
           name="message"
           label={t('editor.message')}
           placeholder={t('editor.placeholder')}
-          hint={t('editor.hint')}
           counterLimit={RESPONSE_MESSAGE_MAX_LENGTH}
         />
         <PhraseChips form={form} />
+        <Text variant="secondary" tone="secondary">
+          {t('editor.hint')}
+        </Text>
       </Screen>
     </Form>
   );

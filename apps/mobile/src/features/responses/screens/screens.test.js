@@ -82,6 +82,20 @@ describe('VacancyResponsesScreen', () => {
     expect(screen.getByText(/Звоните/)).toBeOnTheScreen();
   });
 
+  it('returns a declined response to the shortlist', async () => {
+    const setResponseStatus = jest.fn();
+    await renderResponse({ status: 'declined' }, { setResponseStatus });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Вернуть отклик' }));
+
+    await waitFor(() =>
+      expect(setResponseStatus).toHaveBeenCalledWith({
+        responseId: 'v1_w1',
+        status: 'shortlisted',
+      }),
+    );
+  });
+
   it('offers only the transitions that an invited response has', async () => {
     await renderResponse({ status: 'invited' });
 
