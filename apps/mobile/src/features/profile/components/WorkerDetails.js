@@ -57,7 +57,7 @@ function FactsSection({ worker }) {
     <Section title={t('view.details')}>
       <Card>
         {facts.map(([icon, label, value]) => (
-          <Row key={label} accessible gap="md">
+          <Row key={label} accessible gap="md" align="flex-start">
             <Icon name={icon} size={22} tone="primary" />
             <Column gap="none" flex>
               <Text variant="secondary" tone="secondary">

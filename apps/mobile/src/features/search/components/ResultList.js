@@ -2,6 +2,7 @@ import { LISTING_TYPE, SEARCH_ORIGIN, SEARCH_PAGE_SIZE } from '@podmoga/domain';
 import { Column, EmptyState, PagedList } from '@podmoga/mobile/core/components/index.js';
 import { useIsOnline } from '@podmoga/mobile/core/network/index.js';
 import { FirstVacancyPrompt } from '@podmoga/mobile/features/vacancies/components/FirstVacancyPrompt.js';
+import { useHasVacancies } from '@podmoga/mobile/features/vacancies/hooks/useVacancyQueries.js';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,9 @@ export function ResultList({ search, onChooseOrigin, onChooseSort }) {
   const searchResults = useSearchResults(search, resultCount);
   const { results, totalCount, hasMore, partialProgress, outdatedSinceMs, query } = searchResults;
   const renderResult = useResultRenderer(listingType, results ?? []);
+  const isWorkerSearch = listingType === LISTING_TYPE.WORKER;
+  // Read beside the results, so that the prompt does not appear later and shift the cards.
+  const hasPrompt = useHasVacancies({ enabled: isWorkerSearch }) === false && isWorkerSearch;
   const isEmpty = results?.length === 0;
   useScrollToTop(listRef);
 
@@ -60,7 +64,7 @@ export function ResultList({ search, onChooseOrigin, onChooseSort }) {
 
   function renderItem({ item, index }) {
     const promptIndex = Math.min(RESULT_COUNT_BEFORE_PROMPT, results.length) - 1;
-    if (listingType !== LISTING_TYPE.WORKER || index !== promptIndex) return renderResult(item);
+    if (!hasPrompt || index !== promptIndex) return renderResult(item);
     return (
       <Column gap="md">
         {renderResult(item)}

@@ -59,14 +59,16 @@ export function useMyVacancies() {
 }
 
 /**
+ * @param {{enabled: boolean}} options
  * @returns {boolean | undefined} Whether the user has a vacancy in any status; `undefined` until
  *   that is known.
  */
-export function useHasVacancies() {
+export function useHasVacancies({ enabled }) {
   const firebase = useFirebase();
   const { userId } = useSession();
   const { data } = useLiveQuery({
     queryKey: ['hasVacancies'],
+    enabled,
     subscribe: (onData, onError) =>
       subscribeToMyVacancies(
         firebase,
