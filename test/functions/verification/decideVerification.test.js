@@ -86,7 +86,7 @@ it('accepts one of two concurrent decisions', async () => {
     sendDecision(verification, moderators[1], REJECTION),
   ]);
 
-  const errorCodes = results.map(({ reason }) => reason?.details.code).filter(Boolean);
+  const errorCodes = results.map(({ reason }) => reason?.details?.code ?? reason).filter(Boolean);
   expect(errorCodes).toEqual(['already_decided']);
   expect(await readCollection('auditLog')).toHaveLength(1);
 });
