@@ -32,6 +32,7 @@ export const {
   expireVacancies,
   finishAccountDeletions,
   getContactPhone,
+  getCurrentContent,
   getPublicImage,
   getVerificationImage,
   linkContact,

@@ -63,7 +63,7 @@ export const en = {
   },
   safety: 'Trust and safety',
   moderationQueue: 'Moderation queue',
-  verification: 'Verification',
+  verification: 'Identity check',
   blockedUsers: 'Blocked people',
   settings: 'Settings',
   notifications: 'Notifications',
