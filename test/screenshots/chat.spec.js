@@ -97,6 +97,16 @@ test('a rate-limited sender', async ({ factories, openChat, db, employer, worker
   await captureScreen(page, 'chat-thread-rate-limited');
 });
 
+test('a deleted conversation', async ({ factories, openChat, db, employer, worker, t }) => {
+  const { id } = await factories.createConversation(employer, worker);
+  const page = await openChat(employer);
+  await expect(page.getByRole('article')).toBeVisible();
+
+  await db.doc(`conversations/${id}`).delete();
+  await expect(page.getByRole('heading', { name: t('ui:unavailable.title') })).toBeVisible();
+  await captureScreen(page, 'chat-thread-unavailable');
+});
+
 test('a thread that is not stored, loading and offline', async ({
   factories,
   openApp,
