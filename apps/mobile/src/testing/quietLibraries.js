@@ -1,4 +1,5 @@
 import { format } from 'node:util';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { notifyManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 
@@ -22,3 +23,6 @@ notifyManager.setNotifyFunction((notifyObserver) =>
     notifyObserver();
   }),
 );
+
+// As in the app, the font is loaded first; otherwise each icon updates itself after its test.
+beforeAll(() => Ionicons.loadFont());
