@@ -1,5 +1,5 @@
 // Usage: npm run dev [-- --empty] [-- --lan]
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, rmSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { callDevEndpoint } from '@podmoga/dev-functions/devEndpoints.js';
@@ -62,6 +62,10 @@ await runScript(async () => {
   const lanAddress = lan ? getLanAddress() : undefined;
   mkdirSync(DATA_DIRECTORY, { recursive: true });
 
+  // The emulators export on exit, and the next run would take a partial seed for the user's data.
+  let isSeeding = false;
+  addCleanup(() => isSeeding && rmSync(DATA_DIRECTORY, { recursive: true }));
+
   console.log('Starting the emulators…');
   const emulators = await startEmulators({
     only: ['auth', 'firestore', 'functions'],
@@ -74,7 +78,9 @@ await runScript(async () => {
   const adminClient = createAdminClient();
   if (!empty && (await adminClient.db.listCollections()).length === 0) {
     console.log('Seeding the demo data…');
+    isSeeding = true;
     await emulators.runWithoutTriggers(() => seedDemoData(adminClient));
+    isSeeding = false;
   }
 
   const env = {
