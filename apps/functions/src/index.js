@@ -23,6 +23,7 @@ export const {
   createResponse,
   createReviewReply,
   createSavedSearch,
+  createVacancyDraft,
   decideVerification,
   deleteAccount,
   deleteCertificateImage,
