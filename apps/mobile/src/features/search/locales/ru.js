@@ -73,7 +73,7 @@ export const ru = {
   partial: {
     title: 'Поиск ещё не закончен',
     withinRadius:
-      '{{checked}}, в радиусе {{radiusKm, number}} км — все. Дальше могут быть подходящие.',
+      '{{checked}}. В радиусе {{radiusKm, number}} км проверили всё, но дальше ещё могут быть подходящие.',
     inOrder: '{{checked}}. Среди остальных могут быть подходящие.',
     continue: 'Искать дальше',
     checked: {

@@ -17,17 +17,20 @@ export function MyItemsScreen({ navigation }) {
   const isWorker = useSession().activeRole === ROLE.WORKER;
   const List = isWorker ? MyResponseList : MyVacancyList;
 
-  function renderLink(routeName, icon, label) {
-    return <Chip icon={icon} label={label} onPress={() => navigation.navigate(routeName)} />;
+  function renderLink(routeName, icon, { label, shortLabel = label }) {
+    return (
+      <Chip
+        icon={icon}
+        // A worker has three links, which fit one line only with the short labels.
+        label={isWorker ? shortLabel : label}
+        aria-label={label}
+        onPress={() => navigation.navigate(routeName)}
+      />
+    );
   }
 
   const header = (
     <>
-      <ChipRow wrap>
-        {renderLink('Favorites', 'heart-outline', t('myItems.favorites'))}
-        {isWorker && renderLink('MyReviews', 'star-outline', t('myItems.reviews'))}
-        {renderLink('SavedSearches', 'bookmark-outline', t('myItems.savedSearches'))}
-      </ChipRow>
       {isWorker ? <MyProfileCard /> : null}
       <UpcomingInterviews />
     </>
@@ -35,6 +38,18 @@ export function MyItemsScreen({ navigation }) {
 
   return (
     <Screen large title={t('myItems.title')}>
+      <ChipRow>
+        {renderLink('Favorites', 'heart-outline', { label: t('myItems.favorites') })}
+        {isWorker &&
+          renderLink('MyReviews', 'star-outline', {
+            label: t('myItems.reviews'),
+            shortLabel: t('myItems.reviewsShort'),
+          })}
+        {renderLink('SavedSearches', 'bookmark-outline', {
+          label: t('myItems.savedSearches'),
+          shortLabel: t('myItems.savedSearchesShort'),
+        })}
+      </ChipRow>
       <List header={header} />
     </Screen>
   );
