@@ -130,6 +130,8 @@ test('worker map', async ({ openApp, t }) => {
   const page = await openApp({ user: TEST_LOGINS.employer });
   await getButton(page, t('common:categoryPlural.nanny')).click();
   const map = await openMap(page);
+  // The map's first region would undo an earlier zoom.
+  await expect(map.getByRole('button').first()).toBeVisible();
   // A narrow map opens further out, where every demo pin is in a cluster.
   if (page.viewportSize().width < 390)
     await page.evaluate(() => globalThis.podmogaPreview.zoomMap(1));

@@ -123,7 +123,9 @@ it('starts again under another id when restored text is discarded', async () => 
   });
 
   fireEvent.press(await screen.findByRole('button', { name: /начали заполнять/ }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Сбросить' }));
+  await screen.findByText('Сбросить введённое?');
+  // The banner's action has the same label as the dialog's button, which is rendered last.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Сбросить' }).at(-1));
 
   await waitFor(() => expect(screen.getByLabelText('Название')).toHaveDisplayValue(''));
   expect(await storage.getItem('newVacancyId')).not.toBe('v1');
