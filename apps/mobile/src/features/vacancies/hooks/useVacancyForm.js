@@ -64,6 +64,7 @@ export function useVacancyForm(vacancy, initialCategory) {
 
   function discardChanges() {
     // An interrupted save may have stored the old id, which another text must not overwrite.
+    if (vacancy?.id === newVacancyId) replaceNewVacancyId();
     const values = vacancy ? defaultValues : { ...defaultValues, id: replaceNewVacancyId() };
     setDefaultValues(values);
     form.reset(values);

@@ -106,28 +106,50 @@ describe('with Firestore unreachable', () => {
   });
 });
 
-it('restores the typed text in the empty draft of an interrupted first save', async () => {
-  const emptyDraft = { ...createVacancy({ status: 'draft', title: '' }), point: null, address: '' };
-  await renderEditor({
-    params: { vacancyId: 'v1' },
-    queryData: [[['vacancy', 'v1', 'editable'], emptyDraft]],
-    storedValues: { newVacancyId: 'v1', 'formDraft/vacancy/v1': { title: 'Няня на лето' } },
+describe('after an interrupted first save', () => {
+  const storedValues = { newVacancyId: 'v1', 'formDraft/vacancy/v1': { title: 'Няня на лето' } };
+
+  function renderStoredDraft() {
+    const emptyDraft = {
+      ...createVacancy({ status: 'draft', title: '' }),
+      point: null,
+      address: '',
+    };
+    return renderEditor({
+      params: { vacancyId: 'v1' },
+      queryData: [[['vacancy', 'v1', 'editable'], emptyDraft]],
+      storedValues,
+    });
+  }
+
+  async function discardRestoredText() {
+    fireEvent.press(await screen.findByRole('button', { name: /Сбросить/ }));
+    await screen.findByText('Сбросить введённое?');
+    // The banner's action has the same label as the dialog's button, which is rendered last.
+    fireEvent.press(screen.getAllByRole('button', { name: 'Сбросить' }).at(-1));
+    await waitFor(() => expect(screen.getByLabelText('Название')).toHaveDisplayValue(''));
+  }
+
+  it('restores the typed text in the stored draft', async () => {
+    await renderStoredDraft();
+
+    expect(await screen.findByDisplayValue('Няня на лето')).toBeOnTheScreen();
   });
 
-  expect(await screen.findByDisplayValue('Няня на лето')).toBeOnTheScreen();
-});
+  it('starts again under another id when restored text is discarded', async () => {
+    const { storage } = await renderEditor({ storedValues });
 
-it('starts again under another id when restored text is discarded', async () => {
-  const { storage } = await renderEditor({
-    storedValues: { newVacancyId: 'v1', 'formDraft/vacancy/v1': { title: 'Няня на лето' } },
+    await discardRestoredText();
+
+    expect(await storage.getItem('newVacancyId')).not.toBe('v1');
+    expect(await storage.getItem('formDraft/vacancy/v1')).toBeNull();
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: /начали заполнять/ }));
-  await screen.findByText('Сбросить введённое?');
-  // The banner's action has the same label as the dialog's button, which is rendered last.
-  fireEvent.press(screen.getAllByRole('button', { name: 'Сбросить' }).at(-1));
+  it('gives the next vacancy another id when text is discarded in the stored draft', async () => {
+    const { storage } = await renderStoredDraft();
 
-  await waitFor(() => expect(screen.getByLabelText('Название')).toHaveDisplayValue(''));
-  expect(await storage.getItem('newVacancyId')).not.toBe('v1');
-  expect(await storage.getItem('formDraft/vacancy/v1')).toBeNull();
+    await discardRestoredText();
+
+    expect(await storage.getItem('newVacancyId')).not.toBe('v1');
+  });
 });
