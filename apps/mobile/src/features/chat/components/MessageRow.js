@@ -10,9 +10,10 @@ import { HiddenMessage, MessageBubble } from './MessageBubble.js';
 import { MessageFooter } from './MessageFooter.js';
 
 function MessageContent({ message, conversation, participantName, isReadOnly, onOpenMenu }) {
-  // A hidden invitation has lost its place, but its parties must still be able to cancel it.
-  if (message.hidden && message.inviteStatus !== INVITATION_STATUS.ACCEPTED)
+  // A hidden invitation has an empty `invitePlace`, but an accepted one can still be cancelled.
+  if (message.hidden && message.inviteStatus !== INVITATION_STATUS.ACCEPTED) {
     return <HiddenMessage isOwn={message.deliveryStatus !== null} />;
+  }
   if (message.kind === MESSAGE_KIND.TEXT) {
     return <MessageBubble message={message} onLongPress={onOpenMenu} />;
   }
