@@ -24,4 +24,9 @@ function FakeCameraView({ ref, facing, onReady, onError, style }) {
 }
 
 /** @type {import('@podmoga/mobile/core/adapters/types.js').CameraAdapter} */
-export const fakeCamera = { ...createFakePermission('camera'), CameraView: FakeCameraView };
+export const fakeCamera = {
+  ...createFakePermission('camera'),
+  CameraView: FakeCameraView,
+  // The pictures are data URLs, so there is no file.
+  async deletePictures() {},
+};

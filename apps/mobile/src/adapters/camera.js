@@ -1,5 +1,9 @@
 import { Camera, CameraView as ExpoCameraView } from 'expo-camera';
+import { Directory, Paths } from 'expo-file-system';
 import { useImperativeHandle, useRef } from 'react';
+
+/** The directory of the cache into which expo-camera writes, on both platforms. */
+const PICTURE_DIRECTORY_NAME = 'Camera';
 
 function CameraView({ ref, facing, onReady, onError, style }) {
   const cameraRef = useRef(null);
@@ -22,9 +26,17 @@ function CameraView({ ref, facing, onReady, onError, style }) {
   );
 }
 
+async function deletePictures() {
+  const directory = new Directory(Paths.cache, PICTURE_DIRECTORY_NAME);
+  if (directory.exists) {
+    directory.delete();
+  }
+}
+
 /** @type {import('../core/adapters/types.js').CameraAdapter} */
 export const camera = {
   CameraView,
+  deletePictures,
   getPermission: () => Camera.getCameraPermissionsAsync(),
   requestPermission: () => Camera.requestCameraPermissionsAsync(),
 };

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { CameraView as ExpoCameraView } from 'expo-camera';
+import { File, Paths } from 'expo-file-system';
 import { createRef } from 'react';
 
 import { camera } from './camera.js';
@@ -22,4 +23,15 @@ test('reports a camera that cannot start as an Error', () => {
   screen.UNSAFE_getByType(ExpoCameraView).props.onMountError({ message: 'Camera is in use' });
 
   expect(onError).toHaveBeenCalledWith(new Error('Camera is in use'));
+});
+
+test("deletes the camera's pictures and no other cached file", async () => {
+  const picture = new File(Paths.cache, 'Camera', 'passport.jpg');
+  const otherFile = new File(Paths.cache, 'avatar.jpg');
+  picture.create({ intermediates: true });
+  otherFile.create();
+
+  await camera.deletePictures();
+
+  expect([picture.exists, otherFile.exists]).toEqual([false, true]);
 });

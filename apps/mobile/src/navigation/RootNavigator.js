@@ -7,6 +7,7 @@ import { AccountLoadingScreen } from '../features/account/screens/AccountLoading
 import { RoleChoiceScreen } from '../features/account/screens/RoleChoiceScreen.js';
 import { signedOutScreens } from '../features/auth/screens.js';
 import { useUnregisterSignedOutDevice } from '../features/notifications/hooks/useUnregisterSignedOutDevice.js';
+import { useDeleteSignedOutPictures } from '../features/verification/hooks/useDeleteSignedOutPictures.js';
 import { ScreenStack } from './ScreenStack.js';
 import { SignedInNavigator } from './SignedInNavigator.js';
 
@@ -21,6 +22,7 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const [hasShownRoleChoice, setHasShownRoleChoice] = useState(false);
   useUnregisterSignedOutDevice();
+  useDeleteSignedOutPictures();
 
   if (!userId) {
     return (

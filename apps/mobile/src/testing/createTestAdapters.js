@@ -49,7 +49,11 @@ export function createTestAdapters(overrides = {}) {
   const adapters = {
     location: { ...createPermissionMethods(), getPosition: resolveWith(null) },
     MapView: TestMapView,
-    camera: { ...createPermissionMethods(), CameraView: TestCameraView },
+    camera: {
+      ...createPermissionMethods(),
+      CameraView: TestCameraView,
+      deletePictures: resolveWith(),
+    },
     imagePicker: {
       requestLibraryPermission: createPermissionMethod(),
       requestCameraPermission: createPermissionMethod(),

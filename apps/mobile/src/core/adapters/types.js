@@ -95,6 +95,7 @@
 /**
  * @typedef {object} CameraAdapter
  * @property {import('react').ComponentType<CameraViewProps>} CameraView Takes no children: position overlays as siblings.
+ * @property {() => Promise<void>} deletePictures Deletes every file that `CameraView` has written.
  * @property {() => Promise<Permission>} getPermission
  * @property {() => Promise<Permission>} requestPermission
  */

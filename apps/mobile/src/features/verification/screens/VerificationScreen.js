@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { VerificationForm } from '../components/VerificationForm.js';
 import { VerificationStatus } from '../components/VerificationStatus.js';
+import { useConfirmLeave } from '../hooks/useConfirmLeave.js';
 import { useMyVerification } from '../hooks/useMyVerification.js';
 import { useVerificationDraft } from '../hooks/useVerificationDraft.js';
 
@@ -15,6 +16,12 @@ function useDiscardDraft(isSubmitted) {
     if (isSubmitted) discardDraft();
   }, [isSubmitted]);
   useEffect(() => () => discardDraft(), []);
+}
+
+function LoadingScreen({ query, hasPictures }) {
+  const { t } = useTranslation('verification');
+  useConfirmLeave(hasPictures);
+  return <Screen title={t('title')}>{query.data ? null : <QueryBoundary query={query} />}</Screen>;
 }
 
 /**
@@ -33,9 +40,7 @@ export function VerificationScreen({ navigation }) {
   useDiscardDraft(showsStatus && isDraftLoaded);
 
   if (!query.data || !isDraftLoaded) {
-    return (
-      <Screen title={t('title')}>{query.data ? null : <QueryBoundary query={query} />}</Screen>
-    );
+    return <LoadingScreen query={query} hasPictures={draft?.pictureUris.length > 0} />;
   }
 
   const { kind, identity } = query.data;

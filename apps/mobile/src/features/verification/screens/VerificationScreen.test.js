@@ -2,6 +2,7 @@ import { DomainError, ERROR_CODE, HOUR_MS } from '@podmoga/domain';
 import { renderScreen } from '@podmoga/mobile/testing/index.js';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
+import { Button } from 'react-native';
 
 import { useResumeVerification } from '../hooks/useVerificationDraft.js';
 import { VerificationScreen } from './VerificationScreen.js';
@@ -171,6 +172,15 @@ describe('the draft', () => {
     return null;
   }
 
+  function ScreenWithExit({ navigation }) {
+    return (
+      <>
+        <VerificationScreen navigation={navigation} />
+        <Button title="Exit" onPress={() => navigation.replace('Test')} />
+      </>
+    );
+  }
+
   it('holds the photos and no part of the document number', async () => {
     const { storage } = await renderVerification({ adapters: { camera: createCamera() } });
 
@@ -199,6 +209,14 @@ describe('the draft', () => {
 
     expect(adapters.imagePicker.deleteImage).toHaveBeenCalledWith(PICTURE.uri);
     expect(await storage.getItem('verificationDraft')).toBeNull();
+  });
+
+  it('asks before leaving while the submission status cannot be read', async () => {
+    await renderScreen(ScreenWithExit, buildStoredDraft());
+
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Exit' }));
+
+    expect(await screen.findByText('Выйти без отправки?')).toBeOnTheScreen();
   });
 
   it('reopens the form at launch', async () => {
