@@ -214,7 +214,7 @@ describe('the draft', () => {
   it('asks before leaving while the submission status cannot be read', async () => {
     await renderScreen(ScreenWithExit, buildStoredDraft());
 
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Exit' }));
+    await fireEventAsync.press(screen.getByRole('button', { name: /exit/i }));
 
     expect(await screen.findByText('Выйти без отправки?')).toBeOnTheScreen();
   });
