@@ -1,3 +1,4 @@
+import { signIn } from '@podmoga/test/e2e/support/preview.js';
 import { captureScreen, expect, test, TEST_LOGINS } from './support/index.js';
 
 const { employer, worker, moderator } = TEST_LOGINS;
@@ -15,6 +16,7 @@ const SCREENS = [
   ['close-vacancy', employer, 'CloseVacancy', VACANCY_PARAMS],
   ['my-vacancies', employer, 'Home', { screen: 'MyItems' }],
   ['chats', employer, 'Home', { screen: 'Chats' }],
+  ['chat-thread', employer, 'ChatThread', { conversationId: 'missing' }],
   ['notifications', employer, 'Notifications'],
   ['interviews', employer, 'Interviews'],
   ['profile-editor', worker, 'ProfileEditor'],
@@ -34,12 +36,35 @@ function openScreen(page, target) {
   return page.evaluate((payload) => globalThis.podmogaPreview.openPush(payload), push);
 }
 
+function stallFirestore(page) {
+  return page.route(`http://${process.env.FIRESTORE_EMULATOR_HOST}/**`, () => {});
+}
+
+test('a first sign-in without an answer from the server', async ({
+  admin,
+  language,
+  openApp,
+  setOffline,
+  t,
+}) => {
+  const page = await openApp();
+  await stallFirestore(page);
+
+  await signIn(page, admin, { userId: employer.id, language });
+  await expect(page.getByText(t('account:loading.title'))).toBeVisible();
+  await captureScreen(page, 'state-account-loading');
+
+  await setOffline(page, true);
+  await expect(page.getByText(t('account:loading.offline'))).toBeVisible();
+  await captureScreen(page, 'state-account-offline');
+});
+
 for (const [name, user, screen, params] of SCREENS) {
   test(`${name} without an answer from the server`, async ({ openApp, setOffline, t }) => {
     const page = await openApp({ user });
     await expect(page.getByRole('button', { name: t('favorites:add') }).first()).toBeVisible();
     await page.clock.install();
-    await page.route(`http://${process.env.FIRESTORE_EMULATOR_HOST}/**`, () => {});
+    await stallFirestore(page);
 
     await openScreen(page, { userId: user.id, role: null, screen, params });
     await expect(page.getByRole('progressbar').first()).toBeVisible();
