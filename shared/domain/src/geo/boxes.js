@@ -95,11 +95,11 @@ export function intersectBoxes(first, second) {
 
 /**
  * @param {Box} box
- * @param {Box} cutter
- * @returns {Box[]} The pins of `box` as its part inside `cutter` and at most 4 parts around that.
+ * @param {Box} clipBox
+ * @returns {Box[]} The pins of `box` as its part inside `clipBox` and at most 4 parts around that.
  */
-export function splitBox(box, cutter) {
-  const inner = intersectBoxes(box, cutter);
+export function splitBox(box, clipBox) {
+  const inner = intersectBoxes(box, clipBox);
   if (isEmptyBox(inner)) return [box];
   const { south, north, west, east } = box;
   return [

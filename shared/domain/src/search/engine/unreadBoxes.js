@@ -28,15 +28,15 @@ export function sortBoxes(boxes) {
 }
 
 /**
- * Cuts boxes along the edges of `cutter`, so that each part is inside it or outside it.
+ * Cuts boxes along the edges of `clipBox`, so that each part is inside it or outside it.
  * @param {UnreadBox[]} boxes
- * @param {Box} cutter
+ * @param {Box} clipBox
  * @param {Point} origin
  * @returns {UnreadBox[]} The same listings, nearest first.
  */
-export function splitBoxes(boxes, cutter, origin) {
+export function splitBoxes(boxes, clipBox, origin) {
   const parts = boxes.flatMap((box) => {
-    const boxParts = splitBox(box, cutter);
+    const boxParts = splitBox(box, clipBox);
     if (boxParts.length === 1) return [box];
     boxParts.find(({ south, west }) => south === box.south && west === box.west).afterId =
       box.afterId;
