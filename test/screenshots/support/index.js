@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import { expect, expectAccessible, test as base } from '@podmoga/test/e2e/support/index.js';
 
 export { TEST_LOGINS } from '@podmoga/dev-seed/testLogins.js';
-export * from '@podmoga/test/e2e/support/index.js';
+export { expect, getSignInCode } from '@podmoga/test/e2e/support/index.js';
 
 const OUTPUT_DIRECTORY = resolve(import.meta.dirname, '../../../screenshots');
 
