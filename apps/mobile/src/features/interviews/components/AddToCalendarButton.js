@@ -18,7 +18,7 @@ export function AddToCalendarButton({ interview: { inviteAt, invitePlace }, part
     const isConfirmed = await confirm({
       title: t('calendar.denied'),
       message: t('calendar.deniedMessage'),
-      confirmLabel: t('calendar.openSettings'),
+      confirmLabel: t('ui:openSettings'),
     });
     if (isConfirmed) await system.openSettings();
   }

@@ -39,7 +39,6 @@ export const en = {
     saved: 'The interview is in your calendar',
     denied: 'No access to the calendar',
     deniedMessage: 'Allow it in your phone’s settings to save the interview.',
-    openSettings: 'Settings',
     failed: 'Could not open the calendar',
   },
   list: {

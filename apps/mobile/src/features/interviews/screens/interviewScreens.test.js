@@ -34,7 +34,7 @@ test('a denied calendar permission offers the system settings', async () => {
   });
 
   fireEvent.press(screen.getByRole('button', { name: 'Добавить в календарь' }));
-  fireEvent.press(await screen.findByText('Настройки'));
+  fireEvent.press(await screen.findByText('Открыть настройки'));
 
   await waitFor(() => expect(adapters.system.openSettings).toHaveBeenCalled());
 });

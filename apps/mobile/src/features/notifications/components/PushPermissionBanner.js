@@ -15,7 +15,7 @@ export function PushPermissionBanner() {
 
   const action = permission.canAskAgain
     ? { label: t('permission.allow'), onPress: requestPermission }
-    : { label: t('permission.openSettings'), onPress: () => system.openSettings() };
+    : { label: t('ui:openSettings'), onPress: () => system.openSettings() };
   return (
     <Banner
       tone="warning"

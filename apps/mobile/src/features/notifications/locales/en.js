@@ -11,7 +11,6 @@ export const en = {
   permission: {
     message: 'Notifications are off on this phone, so you may miss a reply.',
     allow: 'Turn on',
-    openSettings: 'Open settings',
   },
   settings: {
     open: 'Notification settings',

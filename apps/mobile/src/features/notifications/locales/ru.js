@@ -11,7 +11,6 @@ export const ru = {
   permission: {
     message: 'Уведомления на телефоне выключены: можно пропустить ответ.',
     allow: 'Включить',
-    openSettings: 'Открыть настройки',
   },
   settings: {
     open: 'Настроить уведомления',
